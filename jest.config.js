@@ -1,0 +1,53 @@
+// Packages that ship only ES modules, which Jest has to transform.
+const esModules = [
+  '@noble',
+  'cheap-ruler',
+  'flatbush',
+  'flatqueue',
+  'kdbush',
+  'supercluster',
+  'marked',
+  'fast-check',
+  'pure-rand',
+];
+const nativePackages = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@shopify',
+  '@notifee',
+  '@sentry',
+  '@reduxjs',
+  'expo.*',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'i18next',
+  'react-i18next',
+];
+const transformOnly = packages => [`node_modules/(?!(${packages.join('|')})/)`];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/{core,server,demo,scripts}/**/*.test.ts'],
+      transform: {'\\.[cm]?[jt]s$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+      transformIgnorePatterns: transformOnly(esModules),
+    },
+    {
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      roots: ['phone'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      transform: {
+        '\\.[cm]?[jt]sx?$': [
+          'babel-jest',
+          {configFile: './phone/babel.config.js'},
+        ],
+      },
+      transformIgnorePatterns: transformOnly([...esModules, ...nativePackages]),
+    },
+  ],
+};
