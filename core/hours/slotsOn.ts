@@ -3,7 +3,7 @@ import type {CalendarDay, HoursClock} from './hoursClock';
 
 const CLOSED: Slot[] = [];
 
-function within(periods: YearlyPeriod[] | undefined, {monthDay}: CalendarDay) {
+export function within(periods: YearlyPeriod[] | undefined, monthDay: string) {
   return periods?.some(({from, to}) =>
     from <= to
       ? from <= monthDay && monthDay <= to
@@ -16,6 +16,20 @@ const isClosingDay = (schedule: Schedule, date: CalendarDay) =>
   !!schedule.monthlyClosings?.some(
     ({week, weekday}) => weekday === date.weekday && week === date.week,
   );
+
+const staysClosed = ({holidayRule = 'staysClosed'}: Schedule) =>
+  holidayRule === 'staysClosed';
+
+function isUnsure(schedule: Schedule, date: CalendarDay) {
+  if (within(schedule.unsure, date.monthDay)) {
+    return true;
+  }
+  if (!schedule.holidays && schedule.unsureOnHolidays) {
+    return date.holiday !== false;
+  }
+  const heedsHolidays = schedule.holidays !== null || !staysClosed(schedule);
+  return heedsHolidays && date.holiday === null;
+}
 
 const isDayOff = ({holiday, weekday}: CalendarDay) =>
   holiday || weekday === 0 || weekday === 6;
@@ -68,22 +82,17 @@ export function slotsOn(
   offset: number,
 ): Slot[] | null {
   const date = clock.dayAt(offset);
-  if (within(schedule.breaks, date)) {
+  if (within(schedule.breaks, date.monthDay)) {
     return CLOSED;
   }
   const closingDay = isClosingDay(schedule, date);
-  const staysClosed = (schedule.holidayRule ?? 'staysClosed') === 'staysClosed';
-  if (closingDay && (staysClosed || date.holiday === false)) {
+  if (closingDay && (staysClosed(schedule) || date.holiday === false)) {
     return CLOSED;
   }
   if (date.holiday && schedule.holidays?.length === 0) {
     return CLOSED;
   }
-  const heedsHolidays = schedule.holidays !== null || !staysClosed;
-  if (
-    within(schedule.unsure, date) ||
-    (heedsHolidays && date.holiday === null)
-  ) {
+  if (isUnsure(schedule, date)) {
     return null;
   }
   const closed = closesInstead(schedule, clock, offset);

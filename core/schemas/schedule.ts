@@ -52,6 +52,8 @@ export const scheduleSchema = z.object({
   holidayRule: z.enum(holidayRules).optional(),
   /** The app makes no claim on these days, such as those around an undated break. */
   unsure: yearlyPeriods.optional(),
+  /** No claim on public holidays while `holidays` is null, as when the town's text says only "weekdays". */
+  unsureOnHolidays: z.boolean().optional(),
 });
 
 export type Slot = z.infer<typeof slot>;
