@@ -1,7 +1,6 @@
-import {tzOffset} from '@date-fns/tz';
 import japaneseHolidays from '@holiday-jp/holiday_jp/lib/holidays';
 import {MINUTES_IN_DAY} from '../schemas/schedule';
-import type {Day} from '../time/townTime';
+import {townOffset, type Day} from '../time/townTime';
 
 const MS_IN_MINUTE = 60_000;
 const JAPANESE_ZONES = ['Asia/Tokyo', 'Japan'];
@@ -40,8 +39,9 @@ function calendarDay(daysSinceEpoch: number, inJapan: boolean): CalendarDay {
 }
 
 export function hoursClock(now: number, timeZone: string): HoursClock {
-  const wallMinutes =
-    Math.floor(now / MS_IN_MINUTE) + tzOffset(timeZone, new Date(now));
+  const wallMinutes = Math.floor(
+    (now + townOffset(now, timeZone)) / MS_IN_MINUTE,
+  );
   const today = Math.floor(wallMinutes / MINUTES_IN_DAY);
   const inJapan = JAPANESE_ZONES.includes(timeZone);
   const days: Record<number, CalendarDay> = {};
