@@ -95,11 +95,11 @@ describe('on any walk', () => {
 
   test('the stamps are the same however the fixes are batched', () => {
     fc.assert(
-      fc.property(walks, fc.infiniteStream(fc.boolean()), (walk, cuts) => {
+      fc.property(walks, fc.func(fc.boolean()), (walk, endsBatch) => {
         const batches: Fix[][] = [[]];
         for (const fix of walk) {
           batches.at(-1)?.push(fix);
-          if (cuts.next().value) {
+          if (endsBatch(fix.time)) {
             batches.push([]);
           }
         }
