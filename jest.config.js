@@ -9,6 +9,7 @@ const esModules = [
   'marked',
   'fast-check',
   'pure-rand',
+  'cookie',
 ];
 const nativePackages = [
   '(jest-)?react-native.*',

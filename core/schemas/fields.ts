@@ -2,7 +2,12 @@ import {z} from 'zod';
 import {isStoredMedia} from '../media';
 import {rule, type RuleName} from './messages';
 
-export const id = z.string(rule('required')).min(1, rule('required')).max(64);
+/** Ids are database keys, and neither database can hold a NUL in one. */
+export const id = z
+  .string(rule('required'))
+  .min(1, rule('required'))
+  .max(64)
+  .refine(value => !value.includes('\0'), rule('invalid'));
 
 export const text = (max: number) => z.string(rule('required')).trim().max(max);
 export const requiredText = (max: number) => text(max).min(1, rule('required'));

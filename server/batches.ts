@@ -1,0 +1,16 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
+
+const BATCH_SIZE = 250;
+
+/**
+ * Splits long work into statements of a size both databases take. The pause
+ * between them lets other requests through, and libsql free its statements.
+ */
+export async function* batchesOf<Item>(items: readonly Item[]) {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    if (start > 0) {
+      await nextTurn();
+    }
+    yield items.slice(start, start + BATCH_SIZE);
+  }
+}

@@ -1,0 +1,33 @@
+import {editorInputSchema} from '@town-guide/core/schemas/editor';
+import {townSettingsSchema} from '@town-guide/core/schemas/editorApi';
+import type {FastifyInstance} from 'fastify';
+import {addEditor, listEditors, removeEditor} from '../../accounts/editors';
+import {editContent} from '../../content/edit';
+import {readTown} from '../../content/read';
+import {parseOrRefuse} from '../../refusal';
+import type {TownData} from '../../townData';
+import {idOf} from '../requests';
+
+export function administrationRoutes(app: FastifyInstance, {db}: TownData) {
+  app.put('/editor/town', async request => {
+    const settings = parseOrRefuse(townSettingsSchema, request.body);
+    return editContent(db, async edit => {
+      const {baseMap, sample} = await readTown(edit.queries);
+      const town = {...settings, baseMap, sample};
+      await edit.setTown(town);
+      return town;
+    });
+  });
+
+  app.get('/editor/editors', () => listEditors(db.read));
+
+  app.post('/editor/editors', async (request, reply) => {
+    const input = parseOrRefuse(editorInputSchema, request.body);
+    return reply.code(201).send(await addEditor(db, input));
+  });
+
+  app.delete('/editor/editors/:id', async (request, reply) => {
+    await removeEditor(db, idOf(request));
+    return reply.code(204).send();
+  });
+}

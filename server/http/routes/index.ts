@@ -1,0 +1,17 @@
+import type {FastifyInstance} from 'fastify';
+import type {TownData} from '../../townData';
+import {administrationRoutes} from './administration';
+import {editingRoutes} from './editing';
+import {itemRoutes} from './items';
+import {sessionRoutes} from './sessions';
+
+export type Routes = (app: FastifyInstance, data: TownData) => void;
+
+/** For editors and admins. The role is checked before the body is read. */
+export const editorRoutes: Routes[] = [
+  sessionRoutes,
+  itemRoutes,
+  editingRoutes,
+];
+
+export const adminRoutes: Routes[] = [administrationRoutes];
