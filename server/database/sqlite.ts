@@ -52,7 +52,7 @@ function connect(file: string, pragmas: string): SqliteDatabase {
       /^(begin|commit|rollback)/.test(text)
         ? transactionStatement(connection, text)
         : statements.memo(text),
-    close: () => void connection.close(),
+    close: () => connection.close(),
     get inTransaction() {
       return connection.inTransaction;
     },

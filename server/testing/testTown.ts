@@ -88,7 +88,9 @@ export type TestTown = Awaited<ReturnType<typeof openTestTown>>;
 /** Gives each test in the file a fresh town, behind one object. */
 export function townForEachTest() {
   const town = {} as TestTown;
-  beforeEach(async () => void Object.assign(town, await openTestTown()));
+  beforeEach(async () => {
+    Object.assign(town, await openTestTown());
+  });
   afterEach(() => town.close());
   return town;
 }
