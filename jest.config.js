@@ -33,6 +33,8 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      // Looking Math up through Jest's sandbox slows numeric code several times over.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/{core,server,demo,scripts}/**/*.test.ts'],
       transform: {'\\.[cm]?[jt]s$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
       transformIgnorePatterns: transformOnly(esModules),

@@ -1,6 +1,7 @@
 import CheapRuler from 'cheap-ruler';
 import Flatbush from 'flatbush';
-import {metersBetween, type Point} from '../geo/distance';
+import {metersAlong, pointOf} from '../course/measure';
+import type {Point} from '../geo/distance';
 import type {RouteLine} from '../schemas/course';
 
 /** Metres east and north of the route's start. */
@@ -33,10 +34,13 @@ const STEM_M = 80;
 export const clamp = (value: number, least: number, most: number) =>
   Math.min(most, Math.max(least, value));
 
+export const modulo = (value: number, by: number) => ((value % by) + by) % by;
+
 export const flatDistance = (a: Flat, b: Flat) =>
   Math.hypot(a.x - b.x, a.y - b.y);
 
-const toPoint = ([lat, lng]: RouteLine[number] = [0, 0]): Point => ({lat, lng});
+const pointOn = (line: RouteLine, index: number) =>
+  pointOf(line[index] ?? [NaN, NaN]);
 
 export const flatten = (
   {start, ruler}: Pick<Route, 'start' | 'ruler'>,
@@ -66,8 +70,8 @@ export function pointAt(
   along: number,
 ): Point {
   const index = pointIndexAt(route, along);
-  const from = toPoint(route.line[index]);
-  const to = toPoint(route.line[index + 1]);
+  const from = pointOn(route.line, index);
+  const to = pointOn(route.line, index + 1);
   const [before = 0, after = 0] = route.alongs.slice(index, index + 2);
   const share = clamp((along - before) / (after - before || 1), 0, 1);
   return {
@@ -92,15 +96,12 @@ export function lineBetween(route: Route, from: number, to: number): RouteLine {
 
 /** Null when the line has no length to follow. */
 export function buildRoute(line: RouteLine): Route | null {
-  let length = 0;
-  const alongs = line.map(
-    (point, at) =>
-      (length += metersBetween(toPoint(line[at - 1] ?? point), toPoint(point))),
-  );
+  const alongs = metersAlong(line);
+  const length = alongs.at(-1) ?? 0;
   if (length < 1) {
     return null;
   }
-  const start = toPoint(line[0]);
+  const start = pointOn(line, 0);
   const ruler = new CheapRuler(start.lat, 'meters');
   const flatAt = (along: number) =>
     flatten({start, ruler}, pointAt({line, alongs}, along));
