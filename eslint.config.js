@@ -46,7 +46,7 @@ module.exports = [
     rules: {
       'react/react-in-jsx-scope': 'off',
       // `void` marks a promise that is left to run on purpose.
-      'no-void': ['error', {allowAsStatement: true}],
+      'no-void': 'off',
     },
   },
   forbid(['core/**'], {

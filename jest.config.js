@@ -43,6 +43,10 @@ module.exports = {
       displayName: 'phone',
       preset: '@react-native/jest-preset',
       roots: ['phone'],
+      setupFiles: require('node:fs')
+        .globSync('phone/app/testing/nativeMocks/*.{ts,tsx}')
+        .map(file => `<rootDir>/${file}`),
+      setupFilesAfterEnv: ['<rootDir>/phone/app/testing/eachTest.ts'],
       resolver: 'react-native-reanimated/jest/resolver',
       transform: {
         '\\.[cm]?[jt]sx?$': [

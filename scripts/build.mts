@@ -2,6 +2,7 @@ import {execFileSync} from 'node:child_process';
 import {globSync, readFileSync, statSync} from 'node:fs';
 import path from 'node:path';
 import {build} from 'esbuild';
+import {addWebExtras} from './webExtras.mts';
 
 const root = path.join(import.meta.dirname, '..');
 const webFolder = path.join(root, 'dist/web');
@@ -34,10 +35,10 @@ export async function buildServer() {
 
 export function buildWebIfStale() {
   const builtAt =
-    statSync(path.join(webFolder, 'index.html'), {throwIfNoEntry: false})
+    statSync(path.join(webFolder, 'offline.js'), {throwIfNoEntry: false})
       ?.mtimeMs ?? 0;
   const sources = globSync(
-    ['package-lock.json', 'core/**', 'phone/*.*', 'phone/{app,public}/**'],
+    ['package-lock.json', 'core/**', 'phone/*.*', 'phone/{app,public,web}/**'],
     {cwd: root, exclude: ['**/*.test.*']},
   );
   if (sources.some(file => statSync(path.join(root, file)).mtimeMs > builtAt)) {
@@ -53,6 +54,7 @@ export function buildWebIfStale() {
         stdio: ['ignore', 2, 2],
       },
     );
+    addWebExtras(webFolder);
   }
 }
 

@@ -1,0 +1,2 @@
+declare const process: {env: Record<string, string | undefined>};
+declare module '*.css';

@@ -1,0 +1,5 @@
+import {Screen} from '../../ui/Screen';
+
+export function EditorScreen() {
+  return <Screen title="Editor">{null}</Screen>;
+}

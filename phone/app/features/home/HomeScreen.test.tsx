@@ -1,0 +1,37 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {FakeBackend} from '../../testing/FakeBackend';
+import {renderApp} from '../../testing/renderApp';
+import {aNotice, aSpot} from '../../testing/sampleItems';
+
+test('a town with nothing published says so', async () => {
+  await renderApp();
+  expect(screen.getByText('No information published yet')).toBeOnTheScreen();
+});
+
+test('a first launch with no network offers a retry, and claims nothing about the town', async () => {
+  const backend = new FakeBackend({
+    spots: [aSpot({imageUrls: ['/media/a.jpg']})],
+  });
+  backend.trouble = 'unreachable';
+  await renderApp('', {backend});
+  expect(
+    screen.getByText('The guide has not been downloaded yet'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('No information published yet')).toBeNull();
+
+  backend.trouble = null;
+  await fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
+  expect(await screen.findByText('Old Shrine')).toBeOnTheScreen();
+});
+
+test('the banner holds the newest notice, in the device’s language', async () => {
+  const notices = [
+    aNotice({id: 'old', title: '古いお知らせ', date: '2001-01-01'}),
+    aNotice({title: '今夜は花火'}),
+  ];
+  await renderApp('', {content: {notices}, locale: 'ja-JP'});
+  expect(
+    screen.getByRole('button', {name: /最新のお知らせ.*今夜は花火/}),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('古いお知らせ')).toBeNull();
+});

@@ -1,0 +1,5 @@
+import {Screen} from '../../ui/Screen';
+
+export function InboxScreen() {
+  return <Screen title="Inbox">{null}</Screen>;
+}

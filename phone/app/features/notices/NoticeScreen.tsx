@@ -1,0 +1,5 @@
+import {Screen} from '../../ui/Screen';
+
+export function NoticeScreen() {
+  return <Screen title="Notice">{null}</Screen>;
+}

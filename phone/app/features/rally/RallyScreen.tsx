@@ -1,0 +1,5 @@
+import {Screen} from '../../ui/Screen';
+
+export function RallyScreen() {
+  return <Screen title="Rally">{null}</Screen>;
+}

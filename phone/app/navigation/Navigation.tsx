@@ -1,0 +1,60 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useEffect, useState, type ComponentType} from 'react';
+import type {StackRoutes} from '../config/routes';
+import {linkOpened} from '../state/app';
+import {isPublished} from '../state/content/sync';
+import {useAppDispatch, useAppSelector} from '../state/hooks';
+import {colors} from '../styles/tokens';
+import {linking} from './linking';
+import {openLink} from './openLink';
+import {guardedLayout} from './ScreenGuard';
+import {stackScreens} from './screens';
+import {Tabs} from './Tabs';
+
+const Stack = createNativeStackNavigator();
+const theme = {
+  ...DefaultTheme,
+  colors: {...DefaultTheme.colors, background: colors.white},
+};
+
+export function Navigation() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const [ready, setReady] = useState(false);
+  const pendingLink = useAppSelector(state => state.app.pendingLink);
+
+  useEffect(() => {
+    if (ready && pendingLink) {
+      dispatch(linkOpened());
+      void openLink(navigation, pendingLink, id =>
+        dispatch(isPublished('rallies', id)),
+      );
+    }
+  }, [dispatch, navigation, pendingLink, ready]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={linking}
+      theme={theme}
+      onReady={() => setReady(true)}>
+      <Stack.Navigator
+        screenLayout={guardedLayout}
+        screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {Object.entries(stackScreens).map(([name, {component}]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component as ComponentType}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

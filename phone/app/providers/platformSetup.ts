@@ -1,0 +1,3 @@
+// Hermes has neither of these.
+import 'intl-pluralrules';
+import 'react-native-get-random-values';

@@ -1,0 +1,20 @@
+import {createHttp} from './api/http';
+import {device} from './device/device';
+import {pictureCache} from './device/pictureCache';
+import {fileStore} from './storage/fileStore';
+import {valueStore} from './storage/valueStore';
+
+/** Everything outside the app that its state reaches. Tests replace parts of it. */
+export function createServices() {
+  const http = createHttp();
+  return {
+    http,
+    device,
+    values: valueStore,
+    files: fileStore,
+    pictures: pictureCache,
+    reportError: (error: unknown) => console.error(error),
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;

@@ -1,0 +1,13 @@
+/** The files of the phone under test, by their address. */
+export const disk = new Map<string, string>();
+
+export const fileSystemModule = {
+  documentDirectory: 'file:///documents/',
+  getInfoAsync: async uri => ({exists: disk.has(uri)}),
+  readAsStringAsync: async uri => disk.get(uri),
+  writeAsStringAsync: jest.fn(async (uri, text) => void disk.set(uri, text)),
+  async moveAsync({from, to}) {
+    disk.set(to, disk.get(from));
+    disk.delete(from);
+  },
+};
