@@ -8,7 +8,8 @@ import type {Candidate, Follower, Position} from './state';
 const AT_START_M = 25;
 /** Crossing the line on the way to the start is not joining it. */
 const JOINING_M = 80;
-const AT_FINISH_M = 15;
+const AT_FINISH_M = 8;
+const NEAR_FINISH_M = 30;
 const SURE = 0.9;
 /** A place this far behind where a ring was joined still counts as the first. */
 const JUST_BEHIND_M = 40;
@@ -64,10 +65,10 @@ export function isAtFinish(
 ) {
   const agrees = (candidate: Candidate) =>
     mayFinish(route, candidate) &&
-    (goalOf(route, candidate) - candidate.mark) * route.step <= 2 * AT_FINISH_M;
+    (goalOf(route, candidate) - candidate.mark) * route.step <= NEAR_FINISH_M;
   return (
     metersLeft(position) <= AT_FINISH_M &&
-    offset <= 3 * AT_FINISH_M &&
+    offset <= NEAR_FINISH_M &&
     candidates.filter(agrees).reduce((sum, {weight}) => sum + weight, 0) >= SURE
   );
 }
