@@ -76,6 +76,10 @@ export type AddressImportReport = {
   problems: ImportProblem[];
 };
 
+export const baseMapImportOptionsSchema = z.object({
+  credit: field.optionalText(500),
+});
+
 export type BaseMapImportReport = {
   url: string;
   credit: string;

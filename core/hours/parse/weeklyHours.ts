@@ -24,16 +24,18 @@ function readGroups(tokens: Token[]) {
       ended = false;
     } else if (token.kind === 'slot') {
       const {slot} = token;
-      // "10:00～18:00 (lunch 11:00～14:00)" adds no hours.
-      const partOfDay =
-        previous === 'meal' && group.slots.some(own => contains(own, slot));
+      // A slot said twice, or "10:00～18:00 (lunch 11:00～14:00)", adds no hours.
+      const addsNothing = group.slots.some(
+        own =>
+          contains(own, slot) && (previous === 'meal' || contains(slot, own)),
+      );
       if (
         ended ||
-        (!partOfDay && group.slots.some(own => overlap(own, slot)))
+        (!addsNothing && group.slots.some(own => overlap(own, slot)))
       ) {
         return null;
       }
-      group.slots.push(...(partOfDay ? [] : [slot]));
+      group.slots.push(...(addsNothing ? [] : [slot]));
     } else if (token.kind === ')') {
       ended ||= group.bracketed && group.slots.length > 0;
     } else if (!['(', 'stop', 'meal', 'hoursLabel'].includes(token.kind)) {

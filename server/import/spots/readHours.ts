@@ -1,0 +1,61 @@
+import {formatMinutes} from '@town-guide/core/hours/openStatus';
+import {parseSchedule} from '@town-guide/core/hours/parse/parseSchedule';
+import {LINE_LENGTH} from '@town-guide/core/schemas/fields';
+import {readClock} from '../cells/dates';
+import {remember} from '../remember';
+import type {RowReader} from './RowReader';
+
+const JAPANESE = /[\u3040-\u30ff\u4e00-\u9fff]/;
+export const isJapanese = (text: string) => JAPANESE.test(text);
+
+/** Puts back the ～ that a wrong encoding turned into `?`. */
+const mendRanges = (text: string) =>
+  text.replace(/(?<=[\d０-９曜時分] ?)\?(?= ?[\d０-９月火水木金土日])/g, '～');
+
+const joined = (parts: string[], gap: string) =>
+  parts.filter(Boolean).join(gap);
+
+function clockText(cell: string) {
+  const minutes = readClock(cell);
+  return minutes === null ? cell : formatMinutes(minutes);
+}
+
+/** The start and end columns as one range. 0:00 in both stands for "not given". */
+export function timeRangeOf(cells: RowReader) {
+  const range = [cells.text('startTime'), cells.text('endTime')]
+    .map(clockText)
+    .join('～');
+  return ['～', '00:00～00:00'].includes(range) ? '' : range;
+}
+
+function closedLine(closedDays: string) {
+  if (!/[\p{L}\p{N}]/u.test(closedDays)) {
+    return '';
+  }
+  return `${isJapanese(closedDays) ? '休業日' : 'Closed'}: ${closedDays}`;
+}
+
+/** The town's own words for visitors to read: days, times, notes and closing days. */
+export function hoursText(cells: RowReader, range: string) {
+  const lines = [
+    joined([cells.text('openDays'), range], ' '),
+    ...cells.all('hours'),
+    cells.text('dateNote'),
+    closedLine(cells.written('closedDays')),
+  ];
+  const text = mendRanges(joined(lines, '\n')).replace(/\s*\n\s*/g, '\n');
+  return cells.fit('hours', text, LINE_LENGTH) || null;
+}
+
+export function scheduleReader() {
+  const parse = remember(
+    (hours: string, closedDays: string, openDays: string) =>
+      parseSchedule({hours, closedDays, openDays}),
+  );
+  return (cells: RowReader, range: string) =>
+    parse(
+      joined([range, ...cells.all('hours'), cells.text('dateNote')], '\n'),
+      cells.written('closedDays'),
+      cells.text('openDays'),
+    );
+}
