@@ -15,6 +15,53 @@ program
   .description('serve the API and the browser app')
   .action(async () => (await import('./commands/serve')).serve());
 
+const importing = program
+  .command('import')
+  .description("load the town's files");
+importing
+  .command('spots <file>')
+  .description('add or update places from CSV, XLSX or GeoJSON')
+  .option(
+    '--category <category>',
+    'for rows whose category is missing or unknown: event, sightseeing, history, shopping, eating or living',
+  )
+  .option(
+    '--map <field=column>',
+    'name a column that is not guessed; may be repeated',
+    (pair, earlier: string[] = []) => [...earlier, pair],
+  )
+  .option(
+    '--data-set <name>',
+    'the data set to update or start, in place of recognising it',
+  )
+  .option(
+    '--publish',
+    'show the places to visitors; otherwise new ones are drafts',
+  )
+  .option('--dry-run', 'report, and store nothing')
+  .option('--json', 'print {spots, problems}')
+  .action(async (file, flags) =>
+    (await import('./commands/importSpots')).importSpotsCommand(file, flags),
+  );
+importing
+  .command('addresses <file>')
+  .description(
+    'replace the address table that geocoding uses, from CSV, XLSX or JSON',
+  )
+  .action(async file =>
+    (await import('./commands/importAddresses')).importAddressesCommand(file),
+  );
+importing
+  .command('basemap <file>')
+  .description("replace the browser's base map, from GeoJSON")
+  .option('--credit <text>', 'the credit shown on the map')
+  .action(async (file, flags) =>
+    (await import('./commands/importBaseMap')).importBaseMapCommand(
+      file,
+      flags,
+    ),
+  );
+
 const editor = program
   .command('editor')
   .description("manage editors' accounts");

@@ -1,4 +1,5 @@
 import type {FastifyInstance} from 'fastify';
+import {adminImportRoutes, editorImportRoutes} from '../../import/routes';
 import type {TownData} from '../../townData';
 import {administrationRoutes} from './administration';
 import {editingRoutes} from './editing';
@@ -12,6 +13,7 @@ export const editorRoutes: Routes[] = [
   sessionRoutes,
   itemRoutes,
   editingRoutes,
+  editorImportRoutes,
 ];
 
-export const adminRoutes: Routes[] = [administrationRoutes];
+export const adminRoutes: Routes[] = [administrationRoutes, adminImportRoutes];

@@ -1,5 +1,9 @@
 import type {ImportedSpot} from '@town-guide/core/schemas/imports';
-import type {Spot, SpotInput} from '@town-guide/core/schemas/spot';
+import {
+  spotSchema,
+  type Spot,
+  type SpotInput,
+} from '@town-guide/core/schemas/spot';
 import {isDeepStrictEqual} from 'node:util';
 import {digest} from '../../digest';
 import {quote, type Doubt} from '../problems';
@@ -15,6 +19,7 @@ import {mergeSpot} from './mergeSpot';
 import type {FileSpot} from './readSpots';
 
 const ID_LENGTH = 10;
+const withoutStoredFields = spotSchema.omit({id: true, updatedAt: true});
 
 export type PlannedSpot = {
   spot: ImportedSpot;
@@ -64,7 +69,8 @@ function update(
       sourceChanged: true,
     };
   }
-  const {updatedAt: _, id, ...current} = old.item;
+  const {id} = old;
+  const current = withoutStoredFields.parse(old.item);
   const {spot, conflicts} = mergeSpot({before, current, incoming});
   for (const field of conflicts) {
     report(

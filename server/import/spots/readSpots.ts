@@ -88,7 +88,7 @@ function categoryReader({category: fallback}: ReadOptions) {
 
 function medianPoint(points: Point[]): Point {
   const middle = (values: number[]) =>
-    values.sort((a, b) => a - b)[(values.length - 1) >> 1] ?? 0;
+    values.sort((a, b) => a - b)[Math.ceil(values.length / 2) - 1] ?? 0;
   const median = {
     lat: middle(points.map(({lat}) => lat)),
     lng: middle(points.map(({lng}) => lng)),

@@ -42,23 +42,17 @@ function cellText(value: unknown): string {
 
 /** The middle of a geometry's bounds, as "lat, lng". */
 function middleOf({coordinates}: JsonRecord) {
-  const positions = [coordinates]
-    .flatMap(function unnest(part: unknown, depth): unknown[][] {
-      if (!Array.isArray(part) || depth > 4) {
-        return [];
-      }
-      return Array.isArray(part[0])
-        ? part.flatMap(inner => unnest(inner, depth + 1))
-        : [part];
-    })
-    .filter(position => position.length >= 2);
+  let positions: unknown[][] = Array.isArray(coordinates) ? [coordinates] : [];
+  while (Array.isArray(positions[0]?.[0])) {
+    positions = positions.flat().filter(Array.isArray);
+  }
   const middle = (axis: number) => {
     const values = positions
       .map(position => Number(position[axis]))
       .sort((a, b) => a - b);
     return ((values[0] ?? NaN) + (values.at(-1) ?? NaN)) / 2;
   };
-  return positions.length > 0 ? `${middle(1)}, ${middle(0)}` : '';
+  return positions[0]?.length ? `${middle(1)}, ${middle(0)}` : '';
 }
 
 const notAPoint = (row: number): Doubt => ({
