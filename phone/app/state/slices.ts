@@ -3,6 +3,11 @@ import {contentSlice, keptContent} from './content/contentSlice';
 import {keptLastSync, lastSyncSlice, syncSlice} from './content/syncSlices';
 import {keptLanguage, languageSlice} from './language';
 import {appSlice} from './app';
+import {keptPinLock, pinLockSlice} from './redemptions/pinLockSlice';
+import {
+  keptRedemptions,
+  redemptionsSlice,
+} from './redemptions/redemptionsSlice';
 import type {Kept} from './storage/kept';
 
 export const rootReducer = combineSlices(
@@ -10,6 +15,8 @@ export const rootReducer = combineSlices(
   contentSlice,
   lastSyncSlice,
   syncSlice,
+  redemptionsSlice,
+  pinLockSlice,
   languageSlice,
 );
 export type RootState = ReturnType<typeof rootReducer>;
@@ -18,6 +25,8 @@ export type RootState = ReturnType<typeof rootReducer>;
 export const keptSlices = {
   content: keptContent,
   lastSync: keptLastSync,
+  redemptions: keptRedemptions,
+  pinLock: keptPinLock,
   language: keptLanguage,
 } satisfies {[Name in keyof RootState]?: Kept<RootState[Name]>};
 export type KeptName = keyof typeof keptSlices;
