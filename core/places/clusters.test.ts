@@ -1,22 +1,10 @@
 import {seededSpots, townCenter} from '../../bench/seededTown';
-import {clusterSpots, MAX_ZOOM, type MapItem} from './clusters';
+import {MAX_ZOOM, viewportOf} from '../geo/mapView';
+import {clusterSpots, type MapItem} from './clusters';
 import {aSpot, namesOf} from './testing/aSpot';
 
-/** What a 390 by 844 point screen shows around the town's centre. */
-function phoneScreen(zoom: number) {
-  const degrees = 360 / 256 / 2 ** zoom;
-  const {lat, lng} = townCenter;
-  const [across, up] = [195 * degrees, 422 * degrees * 0.82];
-  return {
-    zoom,
-    bounds: {
-      west: lng - across,
-      east: lng + across,
-      south: lat - up,
-      north: lat + up,
-    },
-  };
-}
+const phoneScreen = (zoom: number) =>
+  viewportOf({center: townCenter, zoom}, {width: 390, height: 844});
 const countOf = (item: MapItem) => ('spot' in item ? 1 : item.count);
 
 test('5,000 spots are a bounded number of items at every zoom, and none is lost', () => {

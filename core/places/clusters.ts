@@ -1,13 +1,8 @@
 import Supercluster from 'supercluster';
-import {widened, type Bounds} from '../geo/bounds';
+import {widened} from '../geo/bounds';
 import {hasPosition, type Point} from '../geo/distance';
+import {MAX_ZOOM, MIN_ZOOM, type Viewport} from '../geo/mapView';
 import type {Spot} from '../schemas/spot';
-
-/** The closest that maps zoom. Places that still overlap there share a point. */
-export const MAX_ZOOM = 19;
-
-/** Zoom counts as on Google's and Leaflet's maps: the world is 256 points wide at 0. */
-export type Viewport = {bounds: Bounds; zoom: number};
 
 export type Cluster = {id: number; count: number; at: Point};
 export type MapItem = Cluster | {spot: Spot; at: Point};
@@ -15,11 +10,14 @@ export type MapItem = Cluster | {spot: Spot; at: Point};
 /** Pins just off the screen are kept, so that a short pan shows no gap. */
 const MARGIN = 0.15;
 
+/** A phone reports zoom 15 as 14.99, and between levels pins must not overlap. */
+const ZOOM_SLACK = 0.2;
+
 export function clusterSpots(spots: readonly Spot[]) {
   const index = new Supercluster<{spot: Spot}>({
     extent: 256,
     radius: 52,
-    minZoom: 4,
+    minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
   }).load(
     spots.filter(hasPosition).map(spot => ({
@@ -35,7 +33,7 @@ export function clusterSpots(spots: readonly Spot[]) {
       return index
         .getClusters(
           [west, south, east, north],
-          Math.min(MAX_ZOOM, Math.round(zoom)),
+          Math.min(MAX_ZOOM, Math.floor(zoom + ZOOM_SLACK)),
         )
         .map(({geometry, properties}) => {
           const [lng = 0, lat = 0] = geometry.coordinates;

@@ -1,3 +1,5 @@
 export {common} from './common';
-export {home} from './home';
 export {coupons} from './coupons';
+export {handoff} from './handoff';
+export {home} from './home';
+export {map} from './map';

@@ -1,6 +1,7 @@
 import {createHttp} from './api/http';
 import {device} from './device/device';
 import {pictureCache} from './device/pictureCache';
+import {handoff} from './handoff/handoff';
 import {fileStore} from './storage/fileStore';
 import {valueStore} from './storage/valueStore';
 
@@ -10,6 +11,7 @@ export function createServices() {
   return {
     http,
     device,
+    handoff,
     values: valueStore,
     files: fileStore,
     pictures: pictureCache,

@@ -1,0 +1,16 @@
+import {bilingual} from './bilingual';
+
+export const map = bilingual({
+  en: {
+    offline: 'The map is not available offline',
+    noKey: 'The map is not available in this version of the app',
+    you: 'Your position',
+    locate: 'Show my position',
+  },
+  ja: {
+    offline: 'オフラインのため地図を表示できません',
+    noKey: 'このアプリでは地図を表示できません',
+    you: '現在地',
+    locate: '現在地を表示',
+  },
+});
