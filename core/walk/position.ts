@@ -1,16 +1,13 @@
 import type {Point} from '../geo/distance';
 import type {RouteLine} from '../schemas/course';
-import {goalOf, lastMark, mayFinish, mirrored} from './candidates';
+import {goalOf, lastMark, mirrored} from './candidates';
 import {projectAround} from './projection';
 import {flatten, lineBetween, modulo, type Route} from './route';
-import type {Candidate, Follower, Position} from './state';
+import type {Candidate, Position} from './state';
 
 const AT_START_M = 25;
 /** Crossing the line on the way to the start is not joining it. */
 const JOINING_M = 80;
-const AT_FINISH_M = 8;
-const NEAR_FINISH_M = 30;
-const SURE = 0.9;
 /** A place this far behind where a ring was joined still counts as the first. */
 const JUST_BEHIND_M = 40;
 
@@ -55,22 +52,6 @@ export function hasJoined(route: Route, candidate: Candidate, offset: number) {
   const fromStart = Math.hypot(candidate.mark * route.step, offset);
   const isStartingHere = !candidate.reversed && fromStart <= AT_START_M;
   return isStartingHere || candidate.made >= JOINING_M;
-}
-
-export function isAtFinish(
-  route: Route,
-  {candidates}: Follower,
-  position: Position,
-  offset: number,
-) {
-  const agrees = (candidate: Candidate) =>
-    mayFinish(route, candidate) &&
-    (goalOf(route, candidate) - candidate.mark) * route.step <= NEAR_FINISH_M;
-  return (
-    metersLeft(position) <= AT_FINISH_M &&
-    offset <= NEAR_FINISH_M &&
-    candidates.filter(agrees).reduce((sum, {weight}) => sum + weight, 0) >= SURE
-  );
 }
 
 /** The stretches of the line between two values of `at`, in the order they are walked. */

@@ -57,6 +57,7 @@ export const trackSchema = z.object({
   odometer: odometerSchema,
   /** Indexes of the stops reached, in the order of reaching them. */
   reached: z.array(z.number()),
+  nearFinishSince: z.number().nullable(),
   finished: z.boolean(),
 });
 
@@ -75,5 +76,6 @@ export const newTrack: Track = {
   straying: {isOff: false, since: null, fixes: 0},
   odometer: {meters: 0, from: null},
   reached: [],
+  nearFinishSince: null,
   finished: false,
 };

@@ -1,16 +1,11 @@
 import {metersBetween} from '../geo/distance';
 import type {Fix} from '../geo/fix';
+import {watchFinish} from './finish';
 import {gateFix} from './fixGate';
 import {follow} from './follower';
 import type {Guide, Stop} from './guide';
 import {countMeters} from './odometer';
-import {
-  alongOf,
-  hasJoined,
-  isAtFinish,
-  positionOf,
-  whenReaching,
-} from './position';
+import {alongOf, hasJoined, positionOf, whenReaching} from './position';
 import {nearestPass} from './projection';
 import type {Route} from './route';
 import type {Position, Track} from './state';
@@ -88,7 +83,12 @@ function trackRoute(
   if (!position) {
     return {...track, follower, reached};
   }
-  const finished = !!guess && isAtFinish(route, follower, guess, offset);
+  const finish = watchFinish(
+    route,
+    {...track, follower, position},
+    fix,
+    offset,
+  );
   const along = isOnLine ? alongOf(route, position) : null;
   const odometer = track.position
     ? track.odometer
@@ -98,9 +98,9 @@ function trackRoute(
     follower,
     position,
     reached,
-    finished,
+    ...finish,
     straying: watchStraying(route, stops, track.straying, fix, offset),
-    odometer: countMeters(odometer, fix, along, finished),
+    odometer: countMeters(odometer, fix, along, finish.finished),
   };
 }
 

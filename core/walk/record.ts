@@ -1,0 +1,79 @@
+import {z} from 'zod';
+import {courseSchema} from '../schemas/course';
+import {englishText, point} from '../schemas/fields';
+import {hasWalkedCourse} from './finish';
+import type {Guide} from './guide';
+import {pointAt, type Route} from './route';
+import {activeMsAt, type Walk} from './walk';
+
+/** Enough for a drawing, however densely the course was recorded. */
+const MOST_POINTS = 300;
+
+const named = {name: z.string(), en: englishText.optional()};
+
+/** A walk that has ended. It stands alone, since its course may be edited or removed. */
+export const walkRecordSchema = z.object({
+  ...named,
+  id: z.string(),
+  courseId: z.string(),
+  startedAt: z.number(),
+  minutes: z.number(),
+  meters: z.number(),
+  stamps: z.number(),
+  completed: z.boolean(),
+  simulated: z.boolean(),
+  line: courseSchema.shape.routeLine,
+  stops: z.array(
+    z.object({
+      ...named,
+      spotId: z.string(),
+      point: point.nullable(),
+      reached: z.boolean(),
+    }),
+  ),
+});
+export type WalkRecord = z.infer<typeof walkRecordSchema>;
+
+function sketchOf(route: Route | null): WalkRecord['line'] {
+  if (!route || route.line.length <= MOST_POINTS) {
+    return route?.line ?? [];
+  }
+  return Array.from({length: MOST_POINTS}, (_, index) => {
+    const {lat, lng} = pointAt(
+      route,
+      (route.length * index) / (MOST_POINTS - 1),
+    );
+    return [lat, lng];
+  });
+}
+
+const nameOf = ({name, en}: Pick<WalkRecord, 'name' | 'en'>) => ({
+  name,
+  en: {name: en?.name},
+});
+
+export function recordWalk(
+  {course, route, stops}: Guide,
+  walk: Walk,
+  stamps: number,
+  now: number,
+): WalkRecord {
+  return {
+    ...nameOf(course),
+    id: String(walk.startedAt),
+    courseId: course.id,
+    startedAt: walk.startedAt,
+    minutes: Math.round(activeMsAt(walk, now) / 60_000),
+    meters: Math.round(walk.track.odometer.meters),
+    stamps,
+    completed: hasWalkedCourse(route, walk.track),
+    simulated: walk.simulated,
+    line: sketchOf(route),
+    stops: stops.map(stop => ({
+      ...nameOf(stop.spot),
+      spotId: stop.spot.id,
+      point: stop.point,
+      reached: walk.track.reached.includes(stop.index),
+    })),
+  };
+}
