@@ -44,6 +44,18 @@ importing
     (await import('./commands/importSpots')).importSpotsCommand(file, flags),
   );
 importing
+  .command('course <file>')
+  .description('add walking courses from GPX, KML, KMZ or GeoJSON')
+  .option(
+    '--publish',
+    'show the courses to visitors; otherwise they are drafts',
+  )
+  .option('--dry-run', 'report, and store nothing')
+  .option('--json', 'print {courses, problems}')
+  .action(async (file, flags) =>
+    (await import('./commands/importCourse')).importCourseCommand(file, flags),
+  );
+importing
   .command('addresses <file>')
   .description(
     'replace the address table that geocoding uses, from CSV, XLSX or JSON',

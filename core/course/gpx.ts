@@ -5,7 +5,7 @@ import {heightsOf, lineMeters, type Route} from './measure';
 
 export const GPX_MEDIA_TYPE = 'application/gpx+xml';
 /** Holds what GPX has no element for, so that an export imports as the same course. */
-export const GPX_EXTENSION = 'urn:town-guide:course';
+const GPX_EXTENSION = 'urn:town-guide:course';
 
 type ExportedCourse = Route &
   Pick<Course, 'name' | 'body' | 'distanceKm' | 'minutes' | 'stopSpotIds'>;
@@ -56,7 +56,7 @@ export function courseToGpx(course: ExportedCourse, stops: ExportedStop[]) {
     element('town:line', lineSignature(course)),
     element('town:distanceKm', course.distanceKm),
     element('town:minutes', course.minutes),
-    element('town:stops', JSON.stringify(course.stopSpotIds)),
+    element('town:stops', course.stopSpotIds.join(' ')),
     '</extensions>',
     '<trkseg>',
     ...course.routeLine.map(([lat, lng], index) => {

@@ -2,12 +2,14 @@ import {z} from 'zod';
 import {limits} from '../limits';
 import * as field from './fields';
 
+export const MOST_STOPS = 500;
+
 export const courseInputSchema = z.object({
   name: field.requiredText(field.NAME_LENGTH),
   body: field.optionalText(field.BODY_LENGTH),
   distanceKm: z.number().min(0).max(10_000),
   minutes: z.int().min(0).max(1_000_000),
-  stopSpotIds: field.listOf(field.id, 500),
+  stopSpotIds: field.listOf(field.id, MOST_STOPS),
   routeLine: field.listOf(
     z.tuple([field.latitude, field.longitude]),
     limits.routePoints,

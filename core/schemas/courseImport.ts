@@ -1,14 +1,17 @@
+import type {z} from 'zod';
 import type {CourseInput} from './course';
+import {spotImportOptionsSchema, type ImportProblem} from './imports';
 
-/** Something in a route file that the editor should look at. `row` counts the file's lines (tracks, routes, features) from 1. */
-export type CourseProblem = {
-  row: number | null;
-  field: string;
-  message: string;
-};
+export const courseImportOptionsSchema = spotImportOptionsSchema.pick({
+  publish: true,
+  dryRun: true,
+});
+export type CourseImportOptions = z.infer<typeof courseImportOptionsSchema>;
 
-/** What `POST /editor/import/course` and `import course --json` answer. A dry run's courses have no id. */
+/** What `POST /editor/imports/courses` and `import course --json` answer. */
 export type CourseImport = {
+  /** In a dry run, only a course that the guide already has carries an id. */
   courses: (CourseInput & {id?: string})[];
-  problems: CourseProblem[];
+  /** `row` counts the file's tracks, routes, placemarks or features. */
+  problems: ImportProblem[];
 };

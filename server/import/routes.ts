@@ -1,4 +1,5 @@
 import {limits} from '@town-guide/core/limits';
+import {courseImportOptionsSchema} from '@town-guide/core/schemas/courseImport';
 import {geocodeRequestSchema} from '@town-guide/core/schemas/geocode';
 import {
   baseMapImportOptionsSchema,
@@ -44,6 +45,18 @@ export const editorImportRoutes: Routes = (app, {db}) => {
     return options.dryRun && !file.layout.fields.name?.length
       ? describeFile(file)
       : importSpots(db, file, languageOf(request));
+  });
+
+  app.post('/editor/imports/courses', async request => {
+    const {fileName, fields, bytes} = await readUpload(
+      request,
+      limits.importBytes,
+    );
+    const options = parseOrRefuse(courseImportOptionsSchema, optionsIn(fields));
+    const {readCourses} = await import('./course/readCourses');
+    const {importCourses} = await import('./course/importCourses');
+    const file = await readCourses(fileName, bytes);
+    return importCourses(db, file, options, languageOf(request));
   });
 };
 

@@ -1,0 +1,63 @@
+import CheapRuler from 'cheap-ruler';
+import simplify from 'simplify-js';
+import {heightsOf, metersAlong, type Route} from './measure';
+
+/** A little under the promised 3 m, which leaves room for rounded coordinates. */
+const SIDEWAYS_M = 2.8;
+const UP_OR_DOWN_M = 2;
+/** Douglas-Peucker is recursive, and quadratic on a zigzag, so it gets a stretch at a time. */
+const STRETCH = 1000;
+
+type Mark = {x: number; y: number; index: number};
+
+/** Thins the points between each pair of `anchors`, and answers the indexes that remain. */
+function thinBetween(
+  anchors: number[],
+  tolerance: number,
+  placer: (first: number) => (index: number) => Mark,
+) {
+  const kept = anchors.slice(1).flatMap((last, stretch) => {
+    const first = anchors[stretch] ?? 0;
+    const place = placer(first);
+    const marks = Array.from({length: last - first + 1}, (_, offset) =>
+      place(first + offset),
+    );
+    // The library answers with the very objects it was given.
+    return (simplify(marks, tolerance, true) as Mark[]).slice(1);
+  });
+  return [0, ...kept.map(({index}) => index)];
+}
+
+/** Fewer points, with every one that is dropped within 3 m of the line and 2 m of its profile. */
+export function simplifyRoute(route: Route): Route {
+  const line = route.routeLine;
+  if (line.length < 3) {
+    return route;
+  }
+  const heights = heightsOf(route);
+  let anchors = line.flatMap((_, index) =>
+    index % STRETCH === 0 || index === line.length - 1 ? [index] : [],
+  );
+  if (heights) {
+    const along = metersAlong(line);
+    anchors = thinBetween(anchors, UP_OR_DOWN_M, () => index => ({
+      x: along[index] ?? 0,
+      y: heights[index] ?? 0,
+      index,
+    }));
+  }
+  const kept = new Set(
+    thinBetween(anchors, SIDEWAYS_M, first => {
+      const {kx, ky} = new CheapRuler(line[first]?.[0] ?? 0, 'meters');
+      return index => {
+        const [lat, lng] = line[index] ?? [0, 0];
+        return {x: lng * kx, y: lat * ky, index};
+      };
+    }),
+  );
+  const isKept = (_: unknown, index: number) => kept.has(index);
+  return {
+    routeLine: line.filter(isKept),
+    elevations: heights && heights.filter(isKept),
+  };
+}
