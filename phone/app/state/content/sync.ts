@@ -6,7 +6,7 @@ import {
 import {applyAnswer} from '@town-guide/core/sync/applyAnswer';
 import {fetchContent} from '../../services/api/contentApi';
 import {TIMEOUT_MS} from '../../services/api/http';
-import {cameToFront} from '../app';
+import {cameToFront, clockTicked} from '../app';
 import type {AppThunk, Listen} from '../store';
 import {contentReplaced} from './contentSlice';
 import {selectItem} from './selectors';
@@ -80,8 +80,11 @@ export const isPublished =
 
 export function keepContentFresh(listen: Listen) {
   listen({
-    predicate: (action, {app}, before) =>
-      cameToFront.match(action) || (app.online && !before.app.online),
+    predicate: (action, {app, sync}, before) =>
+      cameToFront.match(action) ||
+      (app.online && !before.app.online) ||
+      // A weak signal comes back without the system ever reporting a change.
+      (clockTicked.match(action) && sync.failed && app.foreground),
     effect: (_, {dispatch}) => void dispatch(syncContent()),
   });
 }
