@@ -8,7 +8,8 @@ z.config({jitless: true});
 if ('serviceWorker' in navigator && !__DEV__) {
   window.addEventListener(
     'load',
-    () => void navigator.serviceWorker.register('/app/offline.js'),
+    () =>
+      void navigator.serviceWorker.register('/app/offline.js', {scope: '/app'}),
   );
 }
 

@@ -23,6 +23,10 @@ const staticFolder = (root: string, prefix: string) => ({
       hasContentHash(file) ? FOR_GOOD : 'no-cache',
     );
     response.setHeader('vary', 'accept-encoding');
+    if (path.basename(file).startsWith('offline.js')) {
+      // Home's address has no closing slash, which puts it outside the worker's own folder.
+      response.setHeader('service-worker-allowed', '/app');
+    }
   },
 });
 
