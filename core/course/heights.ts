@@ -1,8 +1,10 @@
-const WIDEST_REACH_M = 200;
+const WIDEST_REACH_M = 400;
+/** Hills are judged on the ground averaged this far to each side. */
+const HILL_REACH_M = 200;
 /** Metres of smoothing on each side for every metre of noise. */
-const REACH_PER_NOISE = 80;
+const REACH_PER_NOISE = 130;
 /** Averaging takes the top off a hill; the reach is held to where it takes this much. */
-const TOP_LOST_M = 5;
+const TOP_LOST_M = 6;
 /** Noise is judged over this distance, since a receiver's error drifts slowly. */
 const NOISE_SPAN_M = 20;
 const SPIKE_M = 30;
@@ -84,7 +86,7 @@ function smoothingReach(samples: Sample[], length: number) {
         : [];
     }),
   );
-  const upAndDown = averaged(samples, WIDEST_REACH_M).reduce(
+  const upAndDown = averaged(samples, HILL_REACH_M).reduce(
     (total, height, index, broad) =>
       total + Math.abs(height - (broad[index - 1] ?? height)),
     0,
@@ -106,7 +108,14 @@ export function cleanHeights(along: number[], heights: (number | undefined)[]) {
     return null;
   }
   const samples = filled(along, known);
-  return averaged(samples, smoothingReach(samples, along.at(-1) || 1)).map(
-    height => Math.round(height * 10) / 10,
+  const reach = smoothingReach(samples, along.at(-1) || 1);
+  const smooth = averaged(samples, reach);
+  // Tukey's "twicing": what is still a trend in the remainder is hill, not noise.
+  const remainder = samples.map((sample, index) => ({
+    ...sample,
+    height: sample.height - (smooth[index] ?? 0),
+  }));
+  return averaged(remainder, reach).map(
+    (trend, index) => Math.round((trend + (smooth[index] ?? 0)) * 10) / 10,
   );
 }

@@ -12,6 +12,7 @@ import {
   MEETING_M,
   metersAcross,
   partMeters,
+  sum,
   type Part,
   type Track,
 } from './track';
@@ -42,16 +43,19 @@ function chained(parts: Part[], reach: number, note: Note) {
 /** A loop on a stem starts at the stem's foot; any other walk goes the way most of it was drawn. */
 function lineOf({start, edges}: Walk): Part {
   let at = start;
-  let asDrawn = 0;
-  const line = edges.flatMap(edge => {
-    const forward = edge.from === at;
+  const steps = edges.map(edge => {
+    // 1 as drawn, -1 against, and 0 for a ring, which can always be walked as drawn.
+    const way = Number(edge.from === at) - Number(edge.to === at);
     at = otherEnd(edge, at);
-    asDrawn += forward ? edge.meters : -edge.meters;
-    return forward ? edge.line : edge.line.toReversed();
+    return {...edge, way};
   });
   const deadEnds =
     Number(start.edges.length === 1) - Number(at.edges.length === 1);
-  return (deadEnds || asDrawn) < 0 ? line.reverse() : line;
+  const heading =
+    Math.sign(deadEnds || sum(steps.map(({way, meters}) => way * meters))) || 1;
+  return (heading < 0 ? steps.reverse() : steps).flatMap(({line, way}) =>
+    way * heading < 0 ? line.toReversed() : line,
+  );
 }
 
 function walksThrough(parts: Part[], budget: SearchBudget, note: Note) {

@@ -9,6 +9,8 @@ export const newSearchBudget = (): SearchBudget => ({steps: 3_000_000});
 
 /** Also bounds the depth of the recursion. */
 const MOST_EDGES_SEARCHED = 1000;
+/** How many junctions count as nearby. */
+const NEIGHBOURHOOD = 200;
 
 export const metersOf = (edges: Edge[]) => sum(edges.map(({meters}) => meters));
 const isOdd = ({edges}: Junction) => edges.length % 2 === 1;
@@ -20,11 +22,14 @@ function toggle<Item>(set: Set<Item>, item: Item) {
 }
 
 /** A breadth-first tree: each junction in the order reached, with the edge that led to it. */
-function spreadFrom(root: Junction) {
+function spreadFrom(root: Junction, most = Infinity) {
   const reached = new Map<Junction, {by?: Edge; meters: number}>([
     [root, {meters: 0}],
   ]);
   for (const [junction, {meters}] of reached) {
+    if (reached.size >= most) {
+      break;
+    }
     for (const edge of junction.edges) {
       if (!reached.has(otherEnd(edge, junction))) {
         reached.set(otherEnd(edge, junction), {
@@ -34,12 +39,12 @@ function spreadFrom(root: Junction) {
       }
     }
   }
-  return [...reached];
+  return reached;
 }
 
 /** A longest walk ends where an odd number of edges meet. */
 const farthestEndFrom = (root: Junction) =>
-  spreadFrom(root)
+  [...spreadFrom(root)]
     .filter(([junction]) => isOdd(junction))
     .sort(([, a], [, b]) => b.meters - a.meters)[0]?.[0] ?? root;
 
@@ -83,6 +88,7 @@ function longWalk(network: Edge[], root: Junction): Walk {
     toggle(dropped, edge);
     [edge.from, edge.to].forEach(end => toggle(unpaired, end));
   };
+  // Odd junctions are paired off: next door, then nearby, then along one tree.
   for (const edge of network.toSorted((a, b) => a.meters - b.meters)) {
     if (
       edge.from !== edge.to &&
@@ -92,7 +98,20 @@ function longWalk(network: Edge[], root: Junction): Walk {
       drop(edge);
     }
   }
-  for (const [junction, {by}] of spreadFrom(start).reverse()) {
+  for (const junction of unpaired) {
+    const nearby = spreadFrom(junction, NEIGHBOURHOOD);
+    let at =
+      [...nearby.keys()].slice(1).find(other => unpaired.has(other)) ??
+      junction;
+    if (at !== junction) {
+      [at, junction].forEach(end => unpaired.delete(end));
+    }
+    for (let by = nearby.get(at)?.by; by; by = nearby.get(at)?.by) {
+      toggle(dropped, by);
+      at = otherEnd(by, at);
+    }
+  }
+  for (const [junction, {by}] of [...spreadFrom(start)].reverse()) {
     if (by && unpaired.has(junction)) {
       drop(by);
     }

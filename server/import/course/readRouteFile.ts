@@ -4,6 +4,7 @@ import {unzipSync} from 'fflate';
 import {tooLarge} from '../../refusal';
 import {decodeText} from '../decodeText';
 import {readGeoJson} from './readGeoJson';
+import {readXml} from './readXml';
 import {tracksOf} from './tracksOf';
 import {refusals} from './wordings';
 
@@ -42,7 +43,7 @@ function kmlInside(zip: Buffer) {
 }
 
 /** The format is told by content. The file's name serves for a course that has no other. */
-export async function readRouteFile(fileName: string, bytes: Buffer) {
+export function readRouteFile(fileName: string, bytes: Buffer) {
   requireSize(bytes.length);
   const text = decodeText(
     bytes.toString('hex', 0, 4) === ZIP ? kmlInside(bytes) : bytes,
@@ -52,7 +53,7 @@ export async function readRouteFile(fileName: string, bytes: Buffer) {
   }
   const {title, features} = /^[{[]/.test(text)
     ? {title: '', features: readGeoJson(text)}
-    : (await import('./readXml')).readXml(text);
+    : readXml(text);
   return tracksOf(
     features,
     title.trim() || path.parse(fileName).name.trim() || 'Course',

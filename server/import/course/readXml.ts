@@ -1,14 +1,17 @@
 import {gpx, kml} from '@tmcw/togeojson';
 import {limits} from '@town-guide/core/limits';
-import {DOMParser, type Document, type Element} from '@xmldom/xmldom';
 import {fieldsOf, type LooseFeature} from './readGeoJson';
 import {refusals} from './wordings';
+import {parseXml, type XmlElement} from './xmlTree';
 
 export type XmlFile = {title: string; features: LooseFeature[]};
 
-const all = (parent: Document | Element, tag: string) => [
-  ...parent.getElementsByTagName(tag),
-];
+const all = (parent: XmlElement, tag: string) =>
+  parent.getElementsByTagName(tag);
+
+/** togeojson's types ask for a whole DOM. */
+const asDom = (document: XmlElement) =>
+  document as unknown as Parameters<typeof gpx>[0];
 
 function parse(text: string) {
   // Counted in the text, so that a file past the limit is refused before it is parsed.
@@ -17,14 +20,7 @@ function parse(text: string) {
   ) {
     throw refusals.tooManyPoints();
   }
-  try {
-    return new DOMParser({locator: false, onError: () => {}}).parseFromString(
-      text,
-      'text/xml',
-    );
-  } catch (cause) {
-    throw refusals.damaged('XML', cause);
-  }
+  return parseXml(text);
 }
 
 /** togeojson would skip such a point, or read "34,7" as 34, and say nothing. */
@@ -36,29 +32,31 @@ function requireNumbers(written: string, numbers: (string | null)[]) {
   }
 }
 
-function titleIn(document: Document, parents: string[]) {
+function titleIn(document: XmlElement, parents: string[]) {
   const title = all(document, 'name').find(name =>
     parents.includes(name.parentNode?.nodeName ?? ''),
   );
   return title?.textContent ?? '';
 }
 
-function readGpx(document: Document): XmlFile {
+function readGpx(document: XmlElement): XmlFile {
   for (const point of [...all(document, 'trkpt'), ...all(document, 'rtept')]) {
     const [lat, lng] = [point.getAttribute('lat'), point.getAttribute('lon')];
     requireNumbers(`lat=${lat ?? ''} lon=${lng ?? ''}`, [lat, lng]);
   }
-  const features = gpx(document).features.map(({properties, geometry}) => ({
-    properties: fieldsOf(properties),
-    geometry,
-  }));
+  const features = gpx(asDom(document)).features.map(
+    ({properties, geometry}) => ({
+      properties: fieldsOf(properties),
+      geometry,
+    }),
+  );
   return {title: titleIn(document, ['metadata', 'gpx']), features};
 }
 
-function readKml(document: Document): XmlFile {
+function readKml(document: XmlElement): XmlFile {
   for (const list of all(document, 'coordinates')) {
     // Google Earth takes a space after a comma, so people type one.
-    const tuples = (list.textContent ?? '')
+    const tuples = list.textContent
       .trim()
       .split(/\s+/)
       .join(' ')
@@ -70,13 +68,13 @@ function readKml(document: Document): XmlFile {
     list.textContent = tuples;
   }
   const placemarks = all(document, 'Placemark');
-  const features = kml(document).features.map(
+  const features = kml(asDom(document)).features.map(
     ({properties, geometry}, index) => {
       const placemark = placemarks[index];
       const aboveGround =
         placemark &&
         all(placemark, 'altitudeMode').some(mode =>
-          mode.textContent?.includes('relative'),
+          mode.textContent.includes('relative'),
         );
       return {properties: {...properties, aboveGround}, geometry};
     },

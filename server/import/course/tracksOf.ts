@@ -1,5 +1,6 @@
 import {limits} from '@town-guide/core/limits';
 import {courseInputSchema} from '@town-guide/core/schemas/course';
+import {Parser} from 'htmlparser2';
 import type {Doubt} from '../problems';
 import {linesOf, partOf, shapesOf} from './linesOf';
 import {fieldsOf, type LooseFeature} from './readGeoJson';
@@ -15,17 +16,21 @@ const textOf = (value: unknown) =>
     ? String(value).trim()
     : '';
 
+function plainText(html: string) {
+  let text = '';
+  new Parser({
+    ontext: piece => (text += piece),
+    onclosetag: tag => (text += /^(br|p|div|li|tr)$/.test(tag) ? '\n' : ''),
+  }).end(html);
+  return text.trim();
+}
+
 /** KML descriptions are often HTML. */
 function bodyOf(properties: LooseFeature['properties']) {
   const [, value] =
     Object.entries(properties).find(([key]) => BODY_KEY.test(key)) ?? [];
   const html = textOf(fieldsOf(value).value);
-  return html
-    ? html
-        .replace(/<(br|\/p|\/div)\b[^<>]*>/gi, '\n')
-        .replace(/<[^<>]*>/g, '')
-        .trim()
-    : textOf(value);
+  return html ? plainText(html) : textOf(value);
 }
 
 /** Of the properties that may be a name, the one that best tells the lines apart. */
