@@ -153,6 +153,11 @@ describe('simplifying', () => {
     );
   });
 
+  test('doubling back along a straight road is kept', () => {
+    const routeLine = [at(0, 0), at(600, 0), at(300, 0), at(1000, 0)];
+    expect(simplifyRoute({routeLine}).routeLine).toEqual(routeLine);
+  });
+
   test('a straight road keeps only its ends and the top of its hill', () => {
     const routeLine = Array.from({length: 101}, (_, step) => at(0, step * 10));
     const elevations = routeLine.map((_, step) => 60 - Math.abs(step - 60));

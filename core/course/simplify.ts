@@ -5,6 +5,7 @@ import {heightsOf, metersAlong, type Route} from './measure';
 /** A little under the promised 3 m, which leaves room for rounded coordinates. */
 const SIDEWAYS_M = 2.8;
 const UP_OR_DOWN_M = 2;
+const DOUBLING_BACK_M = 15;
 /** Douglas-Peucker is recursive, and quadratic on a zigzag, so it gets a stretch at a time. */
 const STRETCH = 1000;
 
@@ -28,7 +29,7 @@ function thinBetween(
   return [0, ...kept.map(({index}) => index)];
 }
 
-/** Fewer points, with every one that is dropped within 3 m of the line and 2 m of its profile. */
+/** Fewer points, with every one that is dropped within 3 m of the line, and the hills kept. */
 export function simplifyRoute(route: Route): Route {
   const line = route.routeLine;
   if (line.length < 3) {
@@ -38,14 +39,26 @@ export function simplifyRoute(route: Route): Route {
   let anchors = line.flatMap((_, index) =>
     index % STRETCH === 0 || index === line.length - 1 ? [index] : [],
   );
-  if (heights) {
-    const along = metersAlong(line);
-    anchors = thinBetween(anchors, UP_OR_DOWN_M, () => index => ({
+  const along = metersAlong(line);
+  const keepShapeOf = (values: number[], tolerance: number) =>
+    thinBetween(anchors, tolerance, () => index => ({
       x: along[index] ?? 0,
-      y: heights[index] ?? 0,
+      y: values[index] ?? 0,
       index,
     }));
+  if (heights) {
+    anchors = keepShapeOf(heights, UP_OR_DOWN_M);
   }
+  // On a map, doubling back along a straight road leaves no trace; against distance walked, it does.
+  const ruler = new CheapRuler(line[0]?.[0] ?? 0, 'meters');
+  anchors = keepShapeOf(
+    line.map(([lat]) => lat * ruler.ky),
+    DOUBLING_BACK_M,
+  );
+  anchors = keepShapeOf(
+    line.map(([, lng]) => lng * ruler.kx),
+    DOUBLING_BACK_M,
+  );
   const kept = new Set(
     thinBetween(anchors, SIDEWAYS_M, first => {
       const {kx, ky} = new CheapRuler(line[first]?.[0] ?? 0, 'meters');

@@ -199,6 +199,21 @@ test.each<[string, string | Uint8Array, RegExp]>([
     gpxFile(gpxTrack('Log', [corner]).repeat(501)),
     /at most 500/,
   ],
+  [
+    'a line round the world',
+    lineAt([138, 35], [-60, -30]),
+    /at most 10,000 km/,
+  ],
+  [
+    'a line too detailed to edit',
+    lineAt(
+      ...Array.from({length: 51_000}, (_, step) => [
+        138 + step / 1e4,
+        35 + (step % 2) / 1e4,
+      ]),
+    ),
+    /over 50,000 points even when simplified/,
+  ],
 ])('%s is refused with its cause', async (_, file, cause) => {
   await expect(read(file)).rejects.toThrow(cause);
 });

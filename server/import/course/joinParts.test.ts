@@ -97,6 +97,22 @@ describe('a network', () => {
     });
   });
 
+  test.each([
+    [480, []],
+    [2000, ['straight for 2000 m']],
+  ])(
+    'a drawn leg of %i m among legs of 60 m reports %j',
+    async (leg, messages) => {
+      const line = Array.from({length: 20}, (_, step): Offset => [
+        0,
+        step * 60 + (step < 10 ? 0 : leg - 60),
+      ]);
+      expect((await read(geoJson(feature([line])))).messages).toEqual(
+        mentioning(...messages),
+      );
+    },
+  );
+
   /** The longest walk by trying every order of the parts. */
   function longestFrom(at: string, parts: string[][]): number {
     return Math.max(

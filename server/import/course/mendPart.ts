@@ -5,7 +5,9 @@ import {remarks, type Remark} from './wordings';
 
 /** A leg is a jump when it is this long, and this many times the line's usual leg. */
 const SHORTEST_JUMP_M = 200;
-const JUMP_TO_USUAL = {recorded: 10, drawn: 40};
+const JUMP_TO_USUAL = 10;
+/** A drawn line crosses a straight road in one leg, so a shorter jump has to stand out more. */
+const DRAWN_JUMP_TO_USUAL = 40;
 /** No walker's receiver loses its signal for this far: it was off, or on a bus. */
 const LONGEST_JUMP_M = 1000;
 
@@ -34,7 +36,8 @@ export function mendPart(
   const usual = median(legMeters(placed).filter(meters => meters > 0));
   const jump = Math.max(
     SHORTEST_JUMP_M,
-    JUMP_TO_USUAL[recorded ? 'recorded' : 'drawn'] * usual,
+    JUMP_TO_USUAL * usual,
+    recorded ? 0 : Math.min(LONGEST_JUMP_M, DRAWN_JUMP_TO_USUAL * usual),
   );
   const part = recorded ? withoutStrays(placed, jump) : placed;
   if (part.length < given.length) {

@@ -13,8 +13,16 @@ import {joinParts} from './joinParts';
 import {newSearchBudget, type SearchBudget} from './longestWalk';
 import {mendPart} from './mendPart';
 import {readRouteFile} from './readRouteFile';
-import {partMeters, type Part, type Track} from './track';
-import {about, MOST_COURSES, refusals, remarks, type Remark} from './wordings';
+import {partMeters, sum, type Part, type Track} from './track';
+import {
+  about,
+  MOST_COURSES,
+  MOST_KEPT_POINTS,
+  MOST_KM,
+  refusals,
+  remarks,
+  type Remark,
+} from './wordings';
 
 /** A course as its file gives it. Only an export of this guide names its stops. */
 export type ReadCourse = Route &
@@ -78,10 +86,7 @@ function coursesOf(
   budget: SearchBudget,
   note: (remark: Remark) => void,
 ): ReadCourse[] {
-  const parts = track.parts
-    .flatMap(part => mendPart(part, track.recorded, note))
-    .filter(part => partMeters(part) > 0);
-  const lines = joinParts({...track, parts}, budget, note).filter(
+  const lines = joinParts(track, budget, note).filter(
     line => partMeters(line) >= 1,
   );
   if (lines.length === 0) {
@@ -117,16 +122,26 @@ export async function readCourses(fileName: string, bytes: Buffer) {
   const {tracks, doubts} = await readRouteFile(fileName, bytes);
   const budget = newSearchBudget();
   const courses: ReadCourse[] = [];
+  let meters = 0;
   for (const track of tracks) {
+    const note = (remark: Remark) => doubts.push(about(track, remark));
     const exported = asExported(track);
-    courses.push(
-      ...(exported
-        ? [exported]
-        : coursesOf(track, budget, remark =>
-            doubts.push(about(track, remark)),
-          )),
-    );
-    if (courses.length > MOST_COURSES) {
+    const parts = exported
+      ? track.parts
+      : track.parts
+          .flatMap(part => mendPart(part, track.recorded, note))
+          .filter(part => partMeters(part) > 0);
+    meters += sum(parts.map(partMeters));
+    if (meters > MOST_KM * 1000) {
+      throw refusals.tooLong();
+    }
+    const found = exported
+      ? [exported]
+      : coursesOf({...track, parts}, budget, note);
+    if (found.some(({routeLine}) => routeLine.length > MOST_KEPT_POINTS)) {
+      throw refusals.tooDetailed(track.name);
+    }
+    if (courses.push(...found) > MOST_COURSES) {
       throw refusals.tooManyCourses();
     }
   }

@@ -4,6 +4,9 @@ import {Refusal, type Wording} from '../../refusal';
 import {quote, unreadableFile, type Doubt} from '../problems';
 
 export const MOST_COURSES = 500;
+export const MOST_KM = 10_000;
+/** More would not fit the JSON body in which an editor saves the course. */
+export const MOST_KEPT_POINTS = 50_000;
 
 const count = (value: number) => value.toLocaleString('en');
 const meters = (value: number) => `${Math.round(value)} m`;
@@ -69,6 +72,16 @@ export const refusals = {
     tooMuch({
       en: `A route file may hold at most ${MOST_COURSES} separate lines`,
       ja: `1 ファイルのコースは ${MOST_COURSES} 本までです`,
+    }),
+  tooLong: () =>
+    tooMuch({
+      en: `The lines of a route file may add up to at most ${count(MOST_KM)} km. Look for a point in the wrong place.`,
+      ja: `線の長さは合計 ${count(MOST_KM)} km までです。位置の誤った点がないか確かめてください。`,
+    }),
+  tooDetailed: (name: string) =>
+    tooMuch({
+      en: `${quote(name)} has over ${count(MOST_KEPT_POINTS)} points even when simplified. Split it into shorter courses.`,
+      ja: `${quote(name)} は間引いても ${count(MOST_KEPT_POINTS)} 点を超えます。短いコースに分けてください。`,
     }),
   tooTangled: () =>
     tooMuch({
