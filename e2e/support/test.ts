@@ -39,6 +39,18 @@ export const test = base.extend<{town: TestTown}, {sampleTown: TestTown}>({
 
 /** Opens a screen by its link, such as `spots/ID`, as a visitor who has used the app before. */
 export async function openApp(page: Page, town: TestTown, screen = '') {
+  await page.addInitScript(() => {
+    localStorage.sensorChoices ??= JSON.stringify({
+      version: 1,
+      value: {
+        welcomed: true,
+        location: true,
+        background: false,
+        bluetooth: true,
+        rallyAlerts: false,
+      },
+    });
+  });
   await page.goto(`${town.url}/app/${screen}`);
 }
 

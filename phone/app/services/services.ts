@@ -1,7 +1,11 @@
 import {createHttp} from './api/http';
+import {createBeaconSource} from './beacons/beaconSource';
 import {device} from './device/device';
 import {pictureCache} from './device/pictureCache';
 import {handoff} from './handoff/handoff';
+import {locationSource} from './location/locationSource';
+import {createKeepAlive, notifier} from './notifications/notifier';
+import {createPermissions} from './permissions/permissions';
 import {fileStore} from './storage/fileStore';
 import {valueStore} from './storage/valueStore';
 
@@ -15,6 +19,11 @@ export function createServices() {
     values: valueStore,
     files: fileStore,
     pictures: pictureCache,
+    location: locationSource,
+    beacons: createBeaconSource(),
+    permissions: createPermissions(),
+    notifier,
+    keepAlive: createKeepAlive(),
     reportError: (error: unknown) => console.error(error),
   };
 }

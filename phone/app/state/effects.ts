@@ -6,6 +6,14 @@ import {
   followLanguage,
   tickEachMinute,
 } from './lifecycle';
+import {driveSensors} from './sensors/driveSensors';
+import {alertNearby} from './sensors/nearbyAlerts';
+import {
+  openTappedNotifications,
+  warnOfLostLocation,
+} from './sensors/notifications';
+import {followPermissions} from './sensors/permissions';
+import {celebrateStamps} from './stamps/celebration';
 import type {Effect} from './store';
 
 export const effects: Effect[] = [
@@ -13,6 +21,12 @@ export const effects: Effect[] = [
   tickEachMinute,
   keepContentFresh,
   fetchPicturesAhead,
+  followPermissions,
+  driveSensors,
+  celebrateStamps,
+  alertNearby,
+  warnOfLostLocation,
+  openTappedNotifications,
 
   // Last, so that every listener hears their first reports.
   followConnection,

@@ -8,6 +8,12 @@ import {
   keptRedemptions,
   redemptionsSlice,
 } from './redemptions/redemptionsSlice';
+import {keptSensorChoices, sensorChoicesSlice} from './sensors/choices';
+import {alertLogSlice, keptAlertLog} from './sensors/nearbyAlerts';
+import {permissionsSlice} from './sensors/permissions';
+import {sensorsSlice} from './sensors/sensorsSlice';
+import {celebrationSlice} from './stamps/celebration';
+import {keptStamps, stampsSlice} from './stamps/stampsSlice';
 import type {Kept} from './storage/kept';
 
 export const rootReducer = combineSlices(
@@ -15,6 +21,12 @@ export const rootReducer = combineSlices(
   contentSlice,
   lastSyncSlice,
   syncSlice,
+  permissionsSlice,
+  sensorChoicesSlice,
+  sensorsSlice,
+  alertLogSlice,
+  stampsSlice,
+  celebrationSlice,
   redemptionsSlice,
   pinLockSlice,
   languageSlice,
@@ -25,6 +37,9 @@ export type RootState = ReturnType<typeof rootReducer>;
 export const keptSlices = {
   content: keptContent,
   lastSync: keptLastSync,
+  sensorChoices: keptSensorChoices,
+  alertLog: keptAlertLog,
+  stamps: keptStamps,
   redemptions: keptRedemptions,
   pinLock: keptPinLock,
   language: keptLanguage,

@@ -18,9 +18,22 @@ export const colors = {
   field: '#F3F3F3',
   rule: '#EEEEEE',
   outline: '#8A8A8A',
+  /** The stamp card, and what is printed faintly on it. */
+  paper: '#FBF6EA',
+  paperLine: '#BDB094',
   veil: 'rgba(0, 0, 0, 0.5)',
 } as const;
 export type ColorName = keyof typeof colors;
+
+/** Vermilion, indigo, pine, plum, teal and chestnut. */
+export const stampInks = [
+  '#CE3A1E',
+  '#24488F',
+  '#23703F',
+  '#96286B',
+  '#0B6E7C',
+  '#8A4B1A',
+] as const;
 
 export const space = {xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32} as const;
 export const radii = {

@@ -3,6 +3,7 @@ import {configure} from '@testing-library/react-native';
 import {disk} from './fakeDisk';
 import {setAppState} from './fakeForeground';
 import {setNetwork} from './fakeNetwork';
+import {resetSensors} from './fakeSensors';
 import {runningApps} from './runningApps';
 
 // A screen's code is first transformed when it opens, which is slow on a cold cache.
@@ -11,6 +12,7 @@ configure({asyncUtilTimeout: 20_000});
 beforeEach(async () => {
   await AsyncStorage.clear();
   disk.clear();
+  resetSensors();
   setNetwork('cellular');
   setAppState('active');
 });

@@ -2,8 +2,10 @@ import {AppState} from 'react-native';
 
 const listeners = new Set<(state: string) => void>();
 
-AppState.addEventListener = (_, listener) => {
-  listeners.add(listener);
+AppState.addEventListener = (event, listener) => {
+  if (event === 'change') {
+    listeners.add(listener);
+  }
   return {remove: () => listeners.delete(listener)};
 };
 

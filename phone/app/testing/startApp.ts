@@ -1,6 +1,8 @@
 import {startRuntime} from '../providers/runtime';
 import {createServices} from '../services/services';
 import {syncContent} from '../state/content/sync';
+import {sensorsChosen} from '../state/sensors/choices';
+import {checkPermissions} from '../state/sensors/permissions';
 import {FakeBackend} from './FakeBackend';
 import {runningApps} from './runningApps';
 
@@ -14,6 +16,7 @@ export async function startApp({
   services = {},
   locale = 'en-US',
   synced = true,
+  firstLaunch = false,
 } = {}) {
   runningApps.splice(0).forEach(app => app.stop());
   const real = createServices();
@@ -25,6 +28,10 @@ export async function startApp({
   };
   const runtime = await startRuntime(all);
   runningApps.push(runtime);
+  if (!firstLaunch) {
+    runtime.store.dispatch(sensorsChosen({welcomed: true}));
+  }
+  await runtime.store.dispatch(checkPermissions());
   if (synced) {
     await runtime.store.dispatch(syncContent());
   }
