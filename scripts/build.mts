@@ -1,11 +1,21 @@
 import {execFileSync} from 'node:child_process';
-import {globSync, readFileSync, statSync} from 'node:fs';
+import {
+  existsSync,
+  globSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import {build} from 'esbuild';
 import {addWebExtras} from './webExtras.mts';
 
 const root = path.join(import.meta.dirname, '..');
-const webFolder = path.join(root, 'dist/web');
+const distFolder = path.join(root, 'dist');
+const webFolder = path.join(distFolder, 'web');
 
 export const expoEnvironment = {
   ...process.env,
@@ -19,7 +29,7 @@ export async function buildServer() {
   const manifest: {dependencies: Record<string, string>} = JSON.parse(
     readFileSync(path.join(root, 'package.json'), 'utf8'),
   );
-  await build({
+  const {outputFiles} = await build({
     absWorkingDir: root,
     entryPoints: ['server/cli.ts'],
     outdir: 'dist',
@@ -30,7 +40,18 @@ export async function buildServer() {
     format: 'esm',
     target: 'node20',
     external: Object.keys(manifest.dependencies),
+    write: false,
   });
+  mkdirSync(distFolder, {recursive: true});
+  // Another command may be loading these files, so each is left alone or replaced whole.
+  for (const {path: file, text} of outputFiles) {
+    if (!existsSync(file) || readFileSync(file, 'utf8') !== text) {
+      const draft = `${file}.${process.pid}`;
+      writeFileSync(draft, text, {mode: 0o755});
+      renameSync(draft, file);
+    }
+  }
+  return outputFiles.map(file => file.path);
 }
 
 export function buildWebIfStale() {
@@ -54,11 +75,24 @@ export function buildWebIfStale() {
         stdio: ['ignore', 2, 2],
       },
     );
+    execFileSync(
+      process.execPath,
+      [
+        '--import',
+        import.meta.resolve('tsx'),
+        path.join(root, 'scripts/precompress.ts'),
+      ],
+      {cwd: webFolder},
+    );
     addWebExtras(webFolder);
   }
 }
 
 if (import.meta.main) {
-  await buildServer();
+  const current = await buildServer();
+  globSync('*.mjs', {cwd: distFolder})
+    .map(name => path.join(distFolder, name))
+    .filter(file => !current.includes(file))
+    .forEach(file => rmSync(file));
   buildWebIfStale();
 }

@@ -93,6 +93,15 @@ editor
   .description('set a password from standard input, and end its sessions')
   .action(async email => (await import('./commands/editor')).password(email));
 
+program
+  .command('backup <file>')
+  .description('save the database and media as a .tar.gz, also while serving')
+  .action(async file => (await import('./commands/backup')).backup(file));
+program
+  .command('restore <file>')
+  .description("replace the town's data with a backup's")
+  .action(async file => (await import('./commands/backup')).restore(file));
+
 program.parseAsync().catch(error => {
   console.error(`town-guide: ${causeOf(error)}`);
   process.exitCode = 1;

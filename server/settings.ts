@@ -3,6 +3,14 @@ import {webLink} from '@town-guide/core/schemas/fields';
 import {z} from 'zod';
 import {parseOrRefuse} from './refusal';
 
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
 const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -15,7 +23,16 @@ const environmentSchema = z.object({
     )
     .optional(),
   PUBLIC_URL: webLink.optional(),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      list =>
+        list
+          .split(',')
+          .every(proxy => proxySchema.safeParse(proxy.trim()).success),
+      'List addresses or ranges, such as 10.0.0.0/8, or loopback or uniquelocal',
+    )
+    .default('loopback'),
 });
 
 export function readSettings(environment: NodeJS.ProcessEnv = process.env) {

@@ -8,13 +8,15 @@ import {readSettings} from './settings';
 export type TownData = {db: Database; mediaFolder: string};
 export type TownLocation = {dataFolder: string; databaseUrl?: string};
 
+export const DATABASE_FILE = 'town.sqlite';
+
 async function connect({dataFolder, databaseUrl}: TownLocation) {
   if (databaseUrl) {
     const {openPostgres} = await import('./database/postgres');
     return openPostgres(databaseUrl);
   }
   const {openSqlite} = await import('./database/sqlite');
-  return openSqlite(path.join(dataFolder, 'town.sqlite'));
+  return openSqlite(path.join(dataFolder, DATABASE_FILE));
 }
 
 export async function openTownData(location: TownLocation): Promise<TownData> {
@@ -31,14 +33,15 @@ export async function openTownData(location: TownLocation): Promise<TownData> {
   return {db, mediaFolder};
 }
 
-/** Opens the town that the environment names for the length of one command. */
-export async function withTownData<Result>(
+export async function usingTownData<Result>(
+  location: TownLocation,
   work: (data: TownData) => Promise<Result>,
 ) {
-  const data = await openTownData(readSettings());
-  try {
-    return await work(data);
-  } finally {
-    await data.db.close();
-  }
+  const data = await openTownData(location);
+  return work(data).finally(() => data.db.close());
 }
+
+/** Opens the town that the environment names for the length of one command. */
+export const withTownData = <Result>(
+  work: (data: TownData) => Promise<Result>,
+) => usingTownData(readSettings(), work);

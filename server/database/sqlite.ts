@@ -2,6 +2,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {
   CompiledQuery,
   Kysely,
+  sql,
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
@@ -122,6 +123,8 @@ export function openSqlite(file: string): Database {
     writeExclusive: write,
     async close() {
       await reader.destroy();
+      // libsql closes late. This leaves the whole database in its one file now, if no one else is reading.
+      await sql`pragma wal_checkpoint(truncate)`.execute(writer);
       await writer.destroy();
     },
   };

@@ -13,6 +13,7 @@ import {perMinute, tooManyRequests} from './rateLimits';
 import {adminRoutes, editorRoutes, type Routes} from './routes';
 import {browserApp, mediaFiles} from './routes/files';
 import {signInRoute} from './routes/sessions';
+import {shareRoute} from './routes/share';
 import {syncRoutes} from './routes/sync';
 import {visitorRoutes} from './routes/visitors';
 import {securityHeaders} from './securityHeaders';
@@ -68,6 +69,7 @@ export function createApp(data: TownData, options: AppOptions) {
     await site.register(helmet, securityHeaders);
     await site.register(multipart);
     site.register(group([visitorRoutes], perMinute.visitorWrites));
+    site.register(group([shareRoute(options.publicUrl)], perMinute.sharePages));
     site.register(group([signInRoute], perMinute.signIns));
     site.register(group(editorRoutes, perMinute.editorCalls, 'editor'));
     site.register(group(adminRoutes, perMinute.editorCalls, 'admin'));

@@ -9,10 +9,10 @@ export const nameFor = (contentHash: string) => contentHash.slice(0, 32);
 
 /** Hands `work` a path that is never served, and removes whatever is left there. */
 export async function withScratchFile<Result>(
-  mediaFolder: string,
+  folder: string,
   work: (file: string) => Promise<Result>,
 ) {
-  const file = path.join(mediaFolder, `.${randomUUID()}`);
+  const file = path.join(folder, `.${randomUUID()}`);
   try {
     return await work(file);
   } finally {
@@ -20,11 +20,15 @@ export async function withScratchFile<Result>(
   }
 }
 
+export async function flush(fileOrFolder: string) {
+  const handle = await open(fileOrFolder);
+  await handle.sync().finally(() => handle.close());
+}
+
 /** Gives a flushed scratch file its public name, durably, and answers its link. */
 export async function publish(mediaFolder: string, file: string, name: string) {
   await rename(file, path.join(mediaFolder, name));
-  const folder = await open(mediaFolder);
-  await folder.sync().finally(() => folder.close());
+  await flush(mediaFolder);
   return `/media/${name}`;
 }
 

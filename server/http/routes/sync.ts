@@ -16,7 +16,12 @@ const KEPT_MS = 60 * 60 * 1000;
 const PUSH_FEED = -1;
 
 function parseSince(since: unknown) {
-  const time = since ? Date.parse(String(since)) : EVERYTHING;
+  if (!since) {
+    return EVERYTHING;
+  }
+  // On its own, Date.parse finds a date in almost any text.
+  const text = String(since);
+  const time = /^\d{4}-\d\d-\d\d/.test(text) ? Date.parse(text) : NaN;
   if (Number.isNaN(time)) {
     throw invalidField('since', {
       en: 'Send the updatedAt of an earlier answer',
