@@ -13,7 +13,10 @@ const program = new Command('town-guide')
 program
   .command('serve')
   .description('serve the API and the browser app')
-  .action(async () => (await import('./commands/serve')).serve());
+  .option('--demo', 'serve the sample town, apart from any real data')
+  .action(async ({demo}) =>
+    (await (demo ? import('./commands/serveDemo') : import('./commands/serve'))).serve(),
+  );
 
 const importing = program
   .command('import')

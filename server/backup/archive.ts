@@ -1,58 +1,45 @@
 // A backup is a data folder in a .tar.gz, on SQLite whichever database it came from.
 // So an old backup is brought up to date by the same migrations as an old database.
-import {createWriteStream, existsSync} from 'node:fs';
-import {access, mkdtemp, readdir, rename, rm, symlink} from 'node:fs/promises';
+import {existsSync, statSync} from 'node:fs';
+import {access, mkdir, readdir, rename, rm, symlink, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {pipeline} from 'node:stream/promises';
 import {create, extract} from 'tar';
 import {editContent} from '../content/edit';
 import {readCounter} from '../content/read';
 import type {Queries} from '../database/database';
-import {flush, publish, withScratchFile} from '../media/files';
+import {flush, publish, withScratchPath} from '../media/files';
 import {storageFault} from '../storageFaults';
 import {DATABASE_FILE, usingTownData, type TownData} from '../townData';
 import {copyTables} from './copyTables';
 
 const isMediaEntry = (entry: string) => /^media\/\w[\w.-]*$/.test(entry);
 
-/** Inside the media folder, so that files move between the two without copying. */
-async function withStaging(
-  {mediaFolder}: TownData,
-  work: (folder: string) => Promise<void>,
-) {
-  const folder = await mkdtemp(path.join(mediaFolder, '.staging-'));
-  await work(folder).finally(() => rm(folder, {recursive: true, force: true}));
-}
-
 /** Safe while serving. An earlier `file` is replaced only by a whole backup. */
-export const writeBackup = (
-  data: TownData,
-  file: string,
-  {media = true} = {},
-) =>
-  withStaging(data, async dataFolder => {
+export const writeBackup = (data: TownData, file: string, {media = true} = {}) =>
+  withScratchPath(tmpdir(), async dataFolder => {
     await usingTownData({dataFolder}, async copy => {
       await data.db.snapshot(from => copy.db.write(to => copyTables(from, to)));
       await rm(copy.mediaFolder, {recursive: true});
       await symlink(data.mediaFolder, copy.mediaFolder, 'junction');
     });
+    const log = path.join(dataFolder, `${DATABASE_FILE}-wal`);
+    if (statSync(log, {throwIfNoEntry: false})?.size) {
+      throw new Error(`The copy of the database did not fit in ${tmpdir()}`);
+    }
     // Listed after the snapshot: a file is stored before anything links to it.
     const names = media ? await readdir(data.mediaFolder) : [];
     const entries = names.map(name => `media/${name}`).filter(isMediaEntry);
-    await withScratchFile(path.dirname(file), async partial => {
-      await pipeline(
-        create(
-          {cwd: dataFolder, gzip: {level: 1}, portable: true, strict: true},
-          [DATABASE_FILE, ...entries],
-        ),
-        createWriteStream(partial, {mode: 0o600, flush: true}),
-      );
+    await withScratchPath(path.dirname(file), async partial => {
+      const archive = create({cwd: dataFolder, gzip: {level: 1}, portable: true, strict: true}, [DATABASE_FILE, ...entries]);
+      await writeFile(partial, archive, {mode: 0o600, flush: true});
       await rename(partial, file);
     });
   });
 
 async function unpack(file: string, folder: string) {
   await access(file);
+  await mkdir(folder, {mode: 0o700});
   const damaged = (cause: string) =>
     new Error(`${file} is not a whole town-guide backup (${cause})`);
   await extract({
@@ -90,7 +77,8 @@ async function endOutdatedSessions(live: Queries, backup: Queries) {
 
 /** Safe while serving. The database it replaces is first saved to `undoFile`; media is only added to. */
 export const restoreBackup = (data: TownData, file: string, undoFile: string) =>
-  withStaging(data, async dataFolder => {
+  // Unpacked inside the media folder, so that its files move there without copying.
+  withScratchPath(data.mediaFolder, async dataFolder => {
     await unpack(file, dataFolder);
     await usingTownData({dataFolder}, async backup => {
       for (const name of await readdir(backup.mediaFolder)) {

@@ -123,8 +123,8 @@ export function openSqlite(file: string): Database {
     writeExclusive: write,
     async close() {
       await reader.destroy();
-      // libsql closes late. This leaves the whole database in its one file now, if no one else is reading.
-      await sql`pragma wal_checkpoint(truncate)`.execute(writer);
+      // libsql closes late. This empties the log now if it can; if not, the log is safe to keep.
+      await sql`pragma wal_checkpoint(truncate)`.execute(writer).catch(() => {});
       await writer.destroy();
     },
   };

@@ -38,6 +38,8 @@ export function answerError(
       `${new Date().toISOString()} ${request.method} ${request.routeOptions.url}: ${error.stack}`,
     );
   }
+  // A client does not read the answer while the rest of its upload is stuck.
+  request.raw.unpipe().resume();
   const language = languageOf(request);
   const answer: ErrorAnswer = {
     message: wording[language],

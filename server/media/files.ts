@@ -8,7 +8,7 @@ import {digest} from '../digest';
 export const nameFor = (contentHash: string) => contentHash.slice(0, 32);
 
 /** Hands `work` a path that is never served, and removes whatever is left there. */
-export async function withScratchFile<Result>(
+export async function withScratchPath<Result>(
   folder: string,
   work: (file: string) => Promise<Result>,
 ) {
@@ -16,7 +16,7 @@ export async function withScratchFile<Result>(
   try {
     return await work(file);
   } finally {
-    await rm(file, {force: true});
+    await rm(file, {recursive: true, force: true});
   }
 }
 
@@ -37,7 +37,7 @@ export const writeMedia = (
   name: string,
   bytes: Uint8Array,
 ) =>
-  withScratchFile(mediaFolder, async file => {
+  withScratchPath(mediaFolder, async file => {
     await writeFile(file, bytes, {flush: true});
     return publish(mediaFolder, file, name);
   });

@@ -1,10 +1,9 @@
 import {createHash} from 'node:crypto';
-import {createWriteStream} from 'node:fs';
-import {pipeline} from 'node:stream/promises';
+import {writeFile} from 'node:fs/promises';
 import {limits} from '@town-guide/core/limits';
 import type {StoredMedia} from '@town-guide/core/schemas/editorApi';
 import {Refusal, tooLarge} from '../refusal';
-import {nameFor, publish, withScratchFile} from './files';
+import {nameFor, publish, withScratchPath} from './files';
 
 const HEAD_LENGTH = 12;
 
@@ -40,7 +39,7 @@ export const storeUpload = (
   mediaFolder: string,
   upload: AsyncIterable<Buffer>,
 ) =>
-  withScratchFile(mediaFolder, async (file): Promise<StoredMedia> => {
+  withScratchPath(mediaFolder, async (file): Promise<StoredMedia> => {
     const hash = createHash('sha256');
     let head = '';
     let sizeBytes = 0;
@@ -56,7 +55,7 @@ export const storeUpload = (
         yield chunk;
       }
     }
-    await pipeline(checkedChunks, createWriteStream(file, {flush: true}));
+    await writeFile(file, checkedChunks(), {flush: true});
 
     const {type} = typeOf(head);
     if (type === 'picture') {

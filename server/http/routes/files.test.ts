@@ -49,12 +49,13 @@ test('hashed files are sent precompressed, to be kept', async () => {
 
 test('nothing beside or hidden in the served folders can be fetched', async () => {
   await writeFile(path.join(town.location.dataFolder, 'secret.txt'), 'secret');
-  await writeFile(path.join(town.data.mediaFolder, '.upload'), 'secret');
+  await mkdir(path.join(town.data.mediaFolder, '.restore'));
+  await writeFile(path.join(town.data.mediaFolder, '.restore/db'), 'secret');
   for (const url of [
     '/media/..%2fsecret.txt',
     '/media/%2e%2e/secret.txt',
     '/app/..%2fsecret.txt',
-    '/media/.upload',
+    '/media/.restore/db',
     '/media/',
     '/media/%00.jpg',
     '/media/%zz',
