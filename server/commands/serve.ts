@@ -7,11 +7,11 @@ import {withTownData, type TownData} from '../townData';
 /** How long requests in flight may take to finish after a signal. */
 const GRACE_MS = 10_000;
 
-/** Serves until SIGTERM or SIGINT. `notes` are printed under the address. */
+/** Serves until SIGTERM or SIGINT. `onListening` answers lines to print under the address. */
 export async function serveUntilStopped(
   data: TownData,
   settings: Settings,
-  notes: string[] = [],
+  onListening?: (address: string) => Promise<string[]>,
 ) {
   // The bundled command sits beside the built app.
   const webFolder = fileURLToPath(new URL('web', import.meta.url));
@@ -22,6 +22,7 @@ export async function serveUntilStopped(
   ]);
   const {port, host} = settings;
   const address = await app.listen({port, host, backlog: 4096});
+  const notes = (await onListening?.(address)) ?? [];
   console.log([`Serving the guide at ${address}`, ...notes].join('\n'));
 
   await stopped;
