@@ -1,2 +1,0 @@
-/** Nothing wakes a closed page. */
-export function registerBackgroundFetch(_work: () => Promise<unknown>) {}
