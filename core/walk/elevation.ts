@@ -5,11 +5,24 @@ import type {Course} from '../schemas/course';
 const LEAST_SPAN_M = 100;
 const MOST_POINTS = 240;
 
+export type ChartPoint = {x: number; y: number};
+
 export type ElevationProfile = {
   lowest: number;
   highest: number;
   /** From 0 to 1: `x` along the course, `y` up from the lowest point. */
-  points: {x: number; y: number}[];
+  points: ChartPoint[];
+};
+
+export const pointOnProfile = (
+  {points}: ElevationProfile,
+  x: number,
+): ChartPoint => {
+  const index = points.findIndex(point => point.x >= x);
+  const after = points.at(index) ?? {x, y: 0};
+  const before = points[index - 1] ?? after;
+  const share = (x - before.x) / (after.x - before.x || 1);
+  return {x, y: before.y + (after.y - before.y) * share};
 };
 
 export function elevationProfile(course: Course): ElevationProfile | null {

@@ -2,33 +2,55 @@ import {climbMeters, heightsOf, walkingMinutes} from '../course/measure';
 import {metersBetween} from '../geo/distance';
 import type {Course} from '../schemas/course';
 import type {Guide, Stop} from './guide';
-import {pointIndexAt, type Route} from './route';
+import {segmentAt, type Route} from './route';
 
 export type Leg = {meters: number; minutes: number};
 
-function usualMinutes(course: Course, route: Route, from: number, to: number) {
-  const heights =
-    heightsOf(course)?.slice(
-      pointIndexAt(route, Math.min(from, to)),
-      pointIndexAt(route, Math.max(from, to)) + 2,
-    ) ?? [];
-  const climb = climbMeters(from > to ? heights.reverse() : heights);
-  return walkingMinutes(Math.abs(to - from), climb);
+function heightsBetween(
+  course: Course,
+  route: Route,
+  from: number,
+  to: number,
+) {
+  const heights = heightsOf(course) ?? [];
+  const heightAt = (along: number) => {
+    const {index, share} = segmentAt(route, along);
+    const [before = 0, after = 0] = heights.slice(index, index + 2);
+    return before + (after - before) * share;
+  };
+  const inside = heights.slice(
+    segmentAt(route, from).index + 1,
+    segmentAt(route, to).index + 1,
+  );
+  return [heightAt(from), ...inside, heightAt(to)];
 }
 
-/** A stretch's share of the course's own minutes, with more for what goes uphill. */
+/** The usual walking time in seconds, since whole minutes are too coarse to share out. */
+function effort(course: Course, route: Route, from: number, to: number) {
+  const heights = heightsBetween(
+    course,
+    route,
+    Math.min(from, to),
+    Math.max(from, to),
+  );
+  const climb = climbMeters(from > to ? heights.reverse() : heights);
+  return walkingMinutes(60 * Math.abs(to - from), 60 * climb);
+}
+
+/** A stretch's share of the course's own minutes, with more for what goes uphill. Legs add up to the whole. */
 export function legBetween(
   course: Course,
   route: Route,
   from: number,
   to: number,
 ): Leg {
-  const share =
-    usualMinutes(course, route, from, to) /
-    usualMinutes(course, route, 0, route.length);
+  const end = from > to ? route.length : 0;
+  const whole = effort(course, route, 0, route.length);
+  const minutesTo = (along: number) =>
+    Math.round((course.minutes * effort(course, route, end, along)) / whole);
   return {
     meters: Math.abs(to - from),
-    minutes: Math.round(course.minutes * share),
+    minutes: minutesTo(to) - minutesTo(from),
   };
 }
 

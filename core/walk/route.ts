@@ -50,8 +50,8 @@ export const flatten = (
   y: (point.lat - start.lat) * ruler.ky,
 });
 
-/** The index of the last point of the line that is at most `along` from the start. */
-export function pointIndexAt({alongs}: Pick<Route, 'alongs'>, along: number) {
+/** The segment of the line that holds `along`, and how far through it that is. */
+export function segmentAt({alongs}: Pick<Route, 'alongs'>, along: number) {
   let low = 0;
   let high = alongs.length - 2;
   while (low < high) {
@@ -62,18 +62,20 @@ export function pointIndexAt({alongs}: Pick<Route, 'alongs'>, along: number) {
       high = middle - 1;
     }
   }
-  return low;
+  const [before = 0, after = 0] = alongs.slice(low, low + 2);
+  return {
+    index: low,
+    share: clamp((along - before) / (after - before || 1), 0, 1),
+  };
 }
 
 export function pointAt(
   route: Pick<Route, 'line' | 'alongs'>,
   along: number,
 ): Point {
-  const index = pointIndexAt(route, along);
+  const {index, share} = segmentAt(route, along);
   const from = pointOn(route.line, index);
   const to = pointOn(route.line, index + 1);
-  const [before = 0, after = 0] = route.alongs.slice(index, index + 2);
-  const share = clamp((along - before) / (after - before || 1), 0, 1);
   return {
     lat: from.lat + (to.lat - from.lat) * share,
     lng: from.lng + (to.lng - from.lng) * share,
@@ -87,8 +89,8 @@ export function lineBetween(route: Route, from: number, to: number): RouteLine {
   return [
     [first.lat, first.lng],
     ...route.line.slice(
-      pointIndexAt(route, from) + 1,
-      pointIndexAt(route, to) + 1,
+      segmentAt(route, from).index + 1,
+      segmentAt(route, to).index + 1,
     ),
     [last.lat, last.lng],
   ];
