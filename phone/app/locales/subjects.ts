@@ -1,5 +1,7 @@
 export {common} from './common';
 export {coupons} from './coupons';
+export {courses} from './courses';
+export {walk} from './walk';
 export {handoff} from './handoff';
 export {home} from './home';
 export {rally} from './rally';

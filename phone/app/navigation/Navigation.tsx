@@ -6,10 +6,12 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useState, type ComponentType} from 'react';
 import type {StackRoutes} from '../config/routes';
+import {WalkBar} from '../parts/course/WalkBar';
 import {linkOpened} from '../state/app';
 import {isPublished} from '../state/content/sync';
 import {useAppDispatch, useAppSelector} from '../state/hooks';
 import {colors} from '../styles/tokens';
+import {ScreenBarContext} from '../ui/Screen';
 import {linking} from './linking';
 import {openLink} from './openLink';
 import {guardedLayout} from './ScreenGuard';
@@ -17,6 +19,7 @@ import {stackScreens} from './screens';
 import {Tabs} from './Tabs';
 
 const Stack = createNativeStackNavigator();
+const walkBar = <WalkBar />;
 const theme = {
   ...DefaultTheme,
   colors: {...DefaultTheme.colors, background: colors.white},
@@ -43,18 +46,20 @@ export function Navigation() {
       linking={linking}
       theme={theme}
       onReady={() => setReady(true)}>
-      <Stack.Navigator
-        screenLayout={guardedLayout}
-        screenOptions={{headerShown: false}}>
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {Object.entries(stackScreens).map(([name, {component}]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component as ComponentType}
-          />
-        ))}
-      </Stack.Navigator>
+      <ScreenBarContext value={walkBar}>
+        <Stack.Navigator
+          screenLayout={guardedLayout}
+          screenOptions={{headerShown: false}}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {Object.entries(stackScreens).map(([name, {component}]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component as ComponentType}
+            />
+          ))}
+        </Stack.Navigator>
+      </ScreenBarContext>
     </NavigationContainer>
   );
 }

@@ -1,12 +1,13 @@
 import type {NavigationContainerRef} from '@react-navigation/native';
-import {isWebLink, type ContentLink} from '@town-guide/core/schemas/fields';
+import {isWebLink} from '@town-guide/core/schemas/fields';
 import {Linking} from 'react-native';
 import type {StackRoutes} from '../config/routes';
+import type {AppLink} from '../state/app';
 
 /** The one place that turns a notice's, a push's or an alert's link into a screen. */
 export function openLink(
   navigation: NavigationContainerRef<StackRoutes>,
-  {linkType, linkId}: ContentLink,
+  {linkType, linkId}: AppLink,
   isPublishedRally: (id: string) => Promise<boolean>,
 ) {
   const id = linkId ?? '';
@@ -27,6 +28,8 @@ export function openLink(
           ? navigation.navigate('Tabs', {screen: 'Rally'}, {pop: true})
           : navigation.navigate('NotFound'),
       );
+    case 'walk':
+      return navigation.navigate('Walk', undefined, {pop: true});
     case 'url':
       return isWebLink(id) ? Linking.openURL(id) : undefined;
     case 'none':

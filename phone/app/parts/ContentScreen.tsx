@@ -1,6 +1,6 @@
 import type {ComponentProps, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RefreshControl, type ScrollViewProps} from 'react-native';
+import {RefreshControl} from 'react-native';
 import {useAppSelector} from '../state/hooks';
 import {EmptyState} from '../ui/EmptyState';
 import {Screen, ScrollColumn} from '../ui/Screen';
@@ -59,7 +59,7 @@ export function ContentScreen({
 }
 
 /** A scrolling column with pull to refresh. A FlashList takes `useRefresh()` as props instead. */
-export function RefreshableColumn(props: ScrollViewProps) {
+export function RefreshableColumn(props: ComponentProps<typeof ScrollColumn>) {
   return (
     <ScrollColumn
       {...props}

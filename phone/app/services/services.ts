@@ -2,6 +2,7 @@ import {createHttp} from './api/http';
 import {createBeaconSource} from './beacons/beaconSource';
 import {device} from './device/device';
 import {pictureCache} from './device/pictureCache';
+import {exportFile} from './export/exportFile';
 import {handoff} from './handoff/handoff';
 import {locationSource} from './location/locationSource';
 import {createKeepAlive, notifier} from './notifications/notifier';
@@ -16,6 +17,7 @@ export function createServices() {
     http,
     device,
     handoff,
+    exportFile,
     values: valueStore,
     files: fileStore,
     pictures: pictureCache,

@@ -2,6 +2,9 @@ import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {ContentLink} from '@town-guide/core/schemas/fields';
 import type {Connection} from '../services/device/types';
 
+/** Content, or the walk under way. */
+export type AppLink = ContentLink | {linkType: 'walk'; linkId: null};
+
 type AppState = Connection & {
   foreground: boolean;
   deviceLocale: string;
@@ -9,7 +12,7 @@ type AppState = Connection & {
   now: number;
   storageTrouble: 'full' | 'locked' | null;
   /** Waits here until navigation is ready to open it. */
-  pendingLink: ContentLink | null;
+  pendingLink: AppLink | null;
 };
 
 const initialState = (): AppState => ({
@@ -48,11 +51,8 @@ export const appSlice = createSlice({
     ) {
       state.storageTrouble = payload;
     },
-    linkRequested(
-      state,
-      {payload: {linkType, linkId}}: PayloadAction<ContentLink>,
-    ) {
-      state.pendingLink = {linkType, linkId};
+    linkRequested(state, {payload}: PayloadAction<AppLink>) {
+      state.pendingLink = payload;
     },
     linkOpened(state) {
       state.pendingLink = null;

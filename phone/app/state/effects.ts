@@ -15,6 +15,9 @@ import {
 import {followPermissions} from './sensors/permissions';
 import {celebrateStamps} from './stamps/celebration';
 import type {Effect} from './store';
+import {alertWalker} from './walk/alerts';
+import {playSimulatedWalk} from './walk/simulation';
+import {keepStopPictures, senseWhileWalking, trackWalk} from './walk/tracking';
 
 export const effects: Effect[] = [
   followLanguage,
@@ -24,6 +27,11 @@ export const effects: Effect[] = [
   followPermissions,
   driveSensors,
   celebrateStamps,
+  trackWalk,
+  senseWhileWalking,
+  keepStopPictures,
+  alertWalker,
+  playSimulatedWalk,
   alertNearby,
   warnOfLostLocation,
   openTappedNotifications,

@@ -15,6 +15,14 @@ import {sensorsSlice} from './sensors/sensorsSlice';
 import {celebrationSlice} from './stamps/celebration';
 import {keptStamps, stampsSlice} from './stamps/stampsSlice';
 import type {Kept} from './storage/kept';
+import {
+  keptPastWalks,
+  keptWalk,
+  keptWalkPlan,
+  pastWalksSlice,
+  walkPlanSlice,
+  walkSlice,
+} from './walk/slices';
 
 export const rootReducer = combineSlices(
   appSlice,
@@ -27,6 +35,9 @@ export const rootReducer = combineSlices(
   alertLogSlice,
   stampsSlice,
   celebrationSlice,
+  walkPlanSlice,
+  walkSlice,
+  pastWalksSlice,
   redemptionsSlice,
   pinLockSlice,
   languageSlice,
@@ -40,6 +51,9 @@ export const keptSlices = {
   sensorChoices: keptSensorChoices,
   alertLog: keptAlertLog,
   stamps: keptStamps,
+  walkPlan: keptWalkPlan,
+  walk: keptWalk,
+  pastWalks: keptPastWalks,
   redemptions: keptRedemptions,
   pinLock: keptPinLock,
   language: keptLanguage,

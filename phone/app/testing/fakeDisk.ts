@@ -3,6 +3,7 @@ export const disk = new Map<string, string>();
 
 export const fileSystemModule = {
   documentDirectory: 'file:///documents/',
+  cacheDirectory: 'file:///cache/',
   getInfoAsync: async uri => ({exists: disk.has(uri)}),
   readAsStringAsync: async uri => disk.get(uri),
   writeAsStringAsync: jest.fn(async (uri, text) => void disk.set(uri, text)),

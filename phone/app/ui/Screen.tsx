@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {createContext, use, useEffect, type ReactNode} from 'react';
 import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+  createContext,
+  use,
+  useEffect,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, COLUMN_WIDTH, space} from '../styles/tokens';
 import {TopBar, type TopBarProps} from './TopBar';
@@ -68,7 +68,7 @@ export const columnStyle = {
 export function ScrollColumn({
   contentContainerStyle,
   ...rest
-}: ScrollViewProps) {
+}: ComponentProps<typeof ScrollView>) {
   return (
     <ScrollView
       tabIndex={0}

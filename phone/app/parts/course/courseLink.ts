@@ -1,0 +1,4 @@
+import {absoluteUrl} from '../../config/settings';
+
+export const courseLink = (id: string) =>
+  absoluteUrl(`/app/courses/${encodeURIComponent(id)}`);
