@@ -37,8 +37,18 @@ export type StackRoutes = {
   Inbox: undefined;
 
   Editor: undefined;
+  EditorList: {kind: Kind};
   EditorForm: {kind: Kind; id?: string};
+  EditorImport: undefined;
+  EditorAccess: undefined;
+  EditorPush: undefined;
+  EditorTown: undefined;
+  EditorMapData: undefined;
+  EditorAccounts: undefined;
+  EditorNewAccount: undefined;
 };
+
+export type EditorRoute = Extract<keyof StackRoutes, `Editor${string}`>;
 
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;

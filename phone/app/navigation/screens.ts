@@ -1,8 +1,19 @@
 import type {ComponentType} from 'react';
-import type {ScreenProps, StackRoutes, TabRoutes} from '../config/routes';
+import type {
+  EditorRoute,
+  ScreenProps,
+  StackRoutes,
+  TabRoutes,
+} from '../config/routes';
 import {HomeScreen} from '../features/home/HomeScreen';
 import {GoneScreen} from '../parts/GoneScreen';
 import {lazyScreen} from './lazyScreen';
+
+const lazyEditorScreen = <Name extends EditorRoute>(name: Name) =>
+  lazyScreen<'Screen', ScreenProps<Name>>('Screen', async () => {
+    const {editorScreens} = await import('../features/editor/EditorScreens');
+    return {Screen: editorScreens[name]};
+  });
 
 /** Every screen, with its link below `/app/`. */
 export const tabScreens: Record<
@@ -164,18 +175,41 @@ export const stackScreens: {
     ),
   },
 
-  Editor: {
-    path: 'editor',
-    component: lazyScreen(
-      'EditorScreen',
-      () => import('../features/editor/EditorScreen'),
-    ),
+  Editor: {path: 'editor', component: lazyEditorScreen('Editor')},
+  EditorList: {
+    path: 'editor/:kind',
+    component: lazyEditorScreen('EditorList'),
   },
   EditorForm: {
-    path: 'editor/:kind/:id?',
-    component: lazyScreen(
-      'EditorFormScreen',
-      () => import('../features/editor/EditorFormScreen'),
-    ),
+    path: 'editor/:kind/form/:id?',
+    component: lazyEditorScreen('EditorForm'),
+  },
+  EditorImport: {
+    path: 'editor/import',
+    component: lazyEditorScreen('EditorImport'),
+  },
+  EditorAccess: {
+    path: 'editor/access',
+    component: lazyEditorScreen('EditorAccess'),
+  },
+  EditorPush: {
+    path: 'editor/push',
+    component: lazyEditorScreen('EditorPush'),
+  },
+  EditorTown: {
+    path: 'editor/town',
+    component: lazyEditorScreen('EditorTown'),
+  },
+  EditorMapData: {
+    path: 'editor/map-data',
+    component: lazyEditorScreen('EditorMapData'),
+  },
+  EditorAccounts: {
+    path: 'editor/accounts',
+    component: lazyEditorScreen('EditorAccounts'),
+  },
+  EditorNewAccount: {
+    path: 'editor/accounts/new',
+    component: lazyEditorScreen('EditorNewAccount'),
   },
 };

@@ -8,6 +8,8 @@ export type TextFieldProps = TextInputProps & {
   label: string;
   hint?: string;
   error?: string;
+  /** For a short label in a column of like fields. */
+  labelBeside?: boolean;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 };
 
@@ -15,25 +17,33 @@ export function TextField({
   label,
   hint,
   error,
+  labelBeside,
   style,
   ...input
 }: TextFieldProps) {
   return (
     <View style={styles.field}>
-      <AppText variant="detail" color="title" bold>
-        {label}
-      </AppText>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={colors.hint}
-        {...input}
-        style={[
-          styles.input,
-          input.multiline && styles.multiline,
-          Boolean(error) && styles.refused,
-          style,
-        ]}
-      />
+      <View style={labelBeside ? styles.beside : styles.field}>
+        <AppText
+          variant="detail"
+          color="title"
+          bold
+          style={labelBeside && styles.shortLabel}>
+          {label}
+        </AppText>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.hint}
+          {...input}
+          style={[
+            styles.input,
+            labelBeside && styles.rest,
+            input.multiline && styles.multiline,
+            Boolean(error) && styles.refused,
+            style,
+          ]}
+        />
+      </View>
       <FieldNote hint={hint} error={error} />
     </View>
   );
@@ -57,18 +67,22 @@ export const inputText = {
   color: colors.title,
 };
 
+export const inputBox = {
+  minHeight: 48,
+  paddingHorizontal: space.m,
+  paddingVertical: space.s,
+  borderWidth: 1,
+  borderColor: colors.field,
+  borderRadius: radii.card,
+  backgroundColor: colors.field,
+};
+
 const styles = StyleSheet.create({
   field: {gap: space.xs},
-  input: {
-    ...inputText,
-    minHeight: 48,
-    paddingHorizontal: space.m,
-    paddingVertical: space.s,
-    borderWidth: 1,
-    borderColor: colors.field,
-    borderRadius: radii.card,
-    backgroundColor: colors.field,
-  },
+  beside: {flexDirection: 'row', alignItems: 'center', gap: space.s},
+  shortLabel: {minWidth: 36},
+  rest: {flex: 1, minWidth: 0},
+  input: {...inputText, ...inputBox},
   multiline: {minHeight: 120, textAlignVertical: 'top'},
   refused: {borderColor: colors.danger},
 });

@@ -1,5 +1,0 @@
-import {Screen} from '../../ui/Screen';
-
-export function EditorFormScreen() {
-  return <Screen title="EditorForm">{null}</Screen>;
-}

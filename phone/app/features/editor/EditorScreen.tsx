@@ -1,5 +1,0 @@
-import {Screen} from '../../ui/Screen';
-
-export function EditorScreen() {
-  return <Screen title="Editor">{null}</Screen>;
-}

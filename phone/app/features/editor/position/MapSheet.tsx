@@ -1,0 +1,39 @@
+import {useState, type ComponentProps, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {TownMap} from '../../../parts/map/TownMap';
+import {space} from '../../../styles/tokens';
+import {AppText} from '../../../ui/AppText';
+import {Button} from '../../../ui/Button';
+import {Sheet} from '../../../ui/Sheet';
+
+type Props = ComponentProps<typeof TownMap> & {
+  hint: string;
+  tools?: ReactNode;
+  onClose: () => void;
+};
+
+/** A map to tap on. In the form itself it would catch the finger that scrolls. */
+export function MapSheet({hint, tools, onClose, camera, ...map}: Props) {
+  const {t} = useTranslation();
+  const {height} = useWindowDimensions();
+  // The map must not move under the finger after each tap.
+  const [firstCamera] = useState(camera);
+  return (
+    <Sheet title={map.label} onClose={onClose} scroll={false}>
+      <TownMap {...map} camera={firstCamera} style={[styles.map, {height}]} />
+      <View style={styles.below}>
+        <AppText variant="detail" center role="status">
+          {hint}
+        </AppText>
+        {tools}
+        <Button label={t('editor.done')} onPress={onClose} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: {flexShrink: 1},
+  below: {gap: space.s, paddingHorizontal: space.l, paddingVertical: space.s},
+});
