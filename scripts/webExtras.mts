@@ -3,6 +3,7 @@ import {createHash} from 'node:crypto';
 import {cpSync, globSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {buildSync} from 'esbuild';
+import {writeBrowserViewer} from '../phone/web/pdfViewer/build.js';
 
 const root = path.join(import.meta.dirname, '..');
 const installed = (file: string) => path.join(root, 'node_modules', file);
@@ -57,5 +58,6 @@ function buildServiceWorker(webFolder: string) {
 
 export function addWebExtras(webFolder: string) {
   copyFonts(webFolder);
+  writeBrowserViewer(path.join(webFolder, 'vendor'));
   buildServiceWorker(webFolder);
 }

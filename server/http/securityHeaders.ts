@@ -15,7 +15,8 @@ export const securityHeaders: FastifyHelmetOptions = {
       imgSrc: ["'self'", 'data:', 'blob:', ...otherSites],
       fontSrc: ["'self'", 'data:', 'blob:'],
       connectSrc: ["'self'", 'data:', 'blob:', ...otherSites],
-      frameSrc: ["'self'", 'blob:', ...otherSites],
+      // A link on the town's website may reach the phone and mail apps, and no others.
+      frameSrc: ["'self'", 'blob:', 'tel:', 'mailto:', ...otherSites],
       workerSrc: ["'self'", 'blob:'],
       objectSrc: ["'none'"],
       baseUri: ["'self'"],

@@ -1,3 +1,4 @@
+export {access, notices, website} from './guide';
 export {common} from './common';
 export {coupons} from './coupons';
 export {courses} from './courses';
@@ -8,7 +9,11 @@ export {editorPlace} from './editorPlace';
 export {editor} from './editor';
 export {handoff} from './handoff';
 export {home} from './home';
+export {inbox} from './inbox';
 export {map} from './map';
+export {pamphlets} from './pamphlets';
 export {rally} from './rally';
+export {redeem} from './redeem';
 export {sensors} from './sensors';
+export {settings} from './settings';
 export {walk} from './walk';

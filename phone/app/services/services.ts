@@ -1,12 +1,15 @@
 import {createHttp} from './api/http';
 import {createBeaconSource} from './beacons/beaconSource';
+import {reportError} from './crashes/crashReports';
 import {device} from './device/device';
 import {pictureCache} from './device/pictureCache';
 import {exportFile} from './export/exportFile';
 import {handoff} from './handoff/handoff';
 import {locationSource} from './location/locationSource';
 import {createKeepAlive, notifier} from './notifications/notifier';
+import {pdfFiles} from './pdfs/pdfFiles';
 import {createPermissions} from './permissions/permissions';
+import {createFeedGateway} from './push/feedGateway';
 import {fileStore} from './storage/fileStore';
 import {valueStore} from './storage/valueStore';
 
@@ -26,7 +29,9 @@ export function createServices() {
     permissions: createPermissions(),
     notifier,
     keepAlive: createKeepAlive(),
-    reportError: (error: unknown) => console.error(error),
+    pushGateway: createFeedGateway(http),
+    pdfFiles,
+    reportError,
   };
 }
 

@@ -14,6 +14,10 @@ import {
 } from './sensors/notifications';
 import {followPermissions} from './sensors/permissions';
 import {celebrateStamps} from './stamps/celebration';
+import {deliverOutbox} from './outbox';
+import {pollForPushes} from './inbox/polling';
+import {receivePushes} from './inbox/receiving';
+import {keepPdfs} from './pamphlets/keepPdfs';
 import type {Effect} from './store';
 import {alertWalker} from './walk/alerts';
 import {playSimulatedWalk} from './walk/simulation';
@@ -23,6 +27,10 @@ export const effects: Effect[] = [
   followLanguage,
   tickEachMinute,
   keepContentFresh,
+  keepPdfs,
+  receivePushes,
+  pollForPushes,
+  deliverOutbox,
   fetchPicturesAhead,
   followPermissions,
   driveSensors,

@@ -14,6 +14,13 @@ import {permissionsSlice} from './sensors/permissions';
 import {sensorsSlice} from './sensors/sensorsSlice';
 import {celebrationSlice} from './stamps/celebration';
 import {keptStamps, stampsSlice} from './stamps/stampsSlice';
+import {keptInbox, inboxSlice} from './inbox/inboxSlice';
+import {keptProfile, profileSlice} from './profile/profileSlice';
+import {
+  keptSavedPamphlets,
+  pdfsSlice,
+  savedPamphletsSlice,
+} from './pamphlets/slices';
 import type {Kept} from './storage/kept';
 import {
   keptPastWalks,
@@ -29,6 +36,10 @@ export const rootReducer = combineSlices(
   contentSlice,
   lastSyncSlice,
   syncSlice,
+  savedPamphletsSlice,
+  pdfsSlice,
+  profileSlice,
+  inboxSlice,
   permissionsSlice,
   sensorChoicesSlice,
   sensorsSlice,
@@ -48,6 +59,9 @@ export type RootState = ReturnType<typeof rootReducer>;
 export const keptSlices = {
   content: keptContent,
   lastSync: keptLastSync,
+  savedPamphlets: keptSavedPamphlets,
+  profile: keptProfile,
+  inbox: keptInbox,
   sensorChoices: keptSensorChoices,
   alertLog: keptAlertLog,
   stamps: keptStamps,

@@ -83,11 +83,16 @@ export class FakeBackend {
       status === 200
         ? await this.routes[route](request)
         : {message: `Refused with ${status}`};
-    const response = {status, data, config, headers: {}};
+    const response = {
+      status: data === undefined ? 204 : status,
+      data,
+      config,
+      headers: {},
+    };
     if (this.trouble === 'lostAnswer') {
       throw dropped;
     }
-    if (status !== 200) {
+    if (!config.validateStatus(response.status)) {
       throw new AxiosError(
         data.message,
         'ERR_BAD_RESPONSE',

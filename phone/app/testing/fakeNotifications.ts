@@ -38,6 +38,7 @@ export const notifeeModule = {
     onBackgroundEvent: handler => (handlers.background = handler),
     registerForegroundService: () => {},
     stopForegroundService: async () => void (tray.service = null),
+    cancelDisplayedNotifications: async () => void (tray.shown = []),
     async getInitialNotification() {
       const opened = initial;
       initial = null;

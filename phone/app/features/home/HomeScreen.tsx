@@ -9,6 +9,7 @@ import {
 } from '../../parts/ContentScreen';
 import {selectAccessInfo, selectItems} from '../../state/content/selectors';
 import {useAppSelector, useLanguage, useTown} from '../../state/hooks';
+import {selectUnreadCount} from '../../state/inbox/inboxSlice';
 import {EmptyState} from '../../ui/EmptyState';
 import {IconButton} from '../../ui/IconButton';
 import {Pill} from '../../ui/Pill';
@@ -23,7 +24,7 @@ export function HomeScreen() {
   const {navigate} = useNavigation();
   const town = useTown();
   const title = textIn(useLanguage(), town, 'name') || t('common.appName');
-  const {places, more, inbox} = useTiles(0);
+  const {places, more, inbox} = useTiles(useAppSelector(selectUnreadCount));
   const isEmpty = useAppSelector(
     state =>
       !selectAccessInfo(state) &&

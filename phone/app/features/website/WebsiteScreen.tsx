@@ -1,5 +1,127 @@
-import {Screen} from '../../ui/Screen';
+import {useFocusEffect} from '@react-navigation/native';
+import {isWebLink} from '@town-guide/core/schemas/fields';
+import {useCallback, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackHandler, Platform, StyleSheet, View} from 'react-native';
+import {ContentScreen} from '../../parts/ContentScreen';
+import {useHandoff} from '../../parts/handoff/useHandoff';
+import {useAppSelector, useTown} from '../../state/hooks';
+import {colors, space} from '../../styles/tokens';
+import {Button} from '../../ui/Button';
+import {EmptyState} from '../../ui/EmptyState';
+import {IconButton} from '../../ui/IconButton';
+import {Screen, ScrollColumn} from '../../ui/Screen';
+import {showToast} from '../../ui/Toasts';
+import {PageView} from './PageView';
+import type {PageControls, Whereabouts} from './types';
 
 export function WebsiteScreen() {
-  return <Screen title="Website">{null}</Screen>;
+  const {t} = useTranslation();
+  const {websiteUrl} = useTown();
+  const online = useAppSelector(state => state.app.online);
+  if (websiteUrl && online) {
+    return <Browser key={websiteUrl} home={websiteUrl} />;
+  }
+  return (
+    <ContentScreen title={t('website.title')}>
+      <ScrollColumn>
+        {online ? (
+          <EmptyState icon="globe-outline" title={t('website.empty')} />
+        ) : (
+          // The page loads by itself on reconnect, so a retry that is still offline can only say so.
+          <Trouble
+            cause="offline"
+            onRetry={() => showToast(t('website.stillOffline'), 'info')}
+          />
+        )}
+      </ScrollColumn>
+    </ContentScreen>
+  );
 }
+
+type TroubleProps = {cause: 'offline' | 'failed'; onRetry: () => void};
+
+function Trouble({cause, onRetry}: TroubleProps) {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t(`website.${cause}`)}
+      hint={t('website.offlineHint')}
+      action={{label: t('common.retry'), onPress: onRetry}}
+    />
+  );
+}
+
+function Browser({home}: {home: string}) {
+  const {t} = useTranslation();
+  const {openLink} = useHandoff();
+  const page = useRef<PageControls>(null);
+  const [at, setAt] = useState<Whereabouts>({url: home, canGoBack: false});
+  const [failed, setFailed] = useState(false);
+  const canGoBack = at.canGoBack && !failed;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || !canGoBack) {
+        return undefined;
+      }
+      const listening = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          page.current?.goBack();
+          return true;
+        },
+      );
+      return () => listening.remove();
+    }, [canGoBack]),
+  );
+
+  const reload = () => (failed ? setFailed(false) : page.current?.reload());
+  return (
+    <Screen
+      title={t('website.title')}
+      footer={
+        <View style={styles.controls}>
+          <IconButton
+            icon="arrow-back"
+            label={t('website.previous')}
+            color={canGoBack ? colors.title : colors.outline}
+            disabled={!canGoBack}
+            onPress={() => page.current?.goBack()}
+          />
+          <IconButton
+            icon="reload"
+            label={t('website.reload')}
+            onPress={reload}
+          />
+          <Button
+            look="plain"
+            icon="open-outline"
+            label={t('website.openInBrowser')}
+            onPress={() => openLink(isWebLink(at.url) ? at.url : home)}
+            style={styles.open}
+          />
+        </View>
+      }>
+      {failed ? (
+        <ScrollColumn>
+          <Trouble cause="failed" onRetry={reload} />
+        </ScrollColumn>
+      ) : (
+        <PageView
+          ref={page}
+          url={home}
+          title={t('website.title')}
+          onMoved={setAt}
+          onFailed={() => setFailed(true)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {flexDirection: 'row', alignItems: 'center', gap: space.s},
+  open: {flex: 1},
+});

@@ -1,5 +1,5 @@
 import NetInfo, {NetInfoStateType} from '@react-native-community/netinfo';
-import {getReadableVersion} from 'react-native-device-info';
+import {getReadableVersion, getUniqueId} from 'react-native-device-info';
 import type {Device} from './types';
 
 // Left on, its reachability test would call a Google host every minute.
@@ -7,6 +7,7 @@ NetInfo.configure({reachabilityShouldRun: () => false});
 
 export const device: Device = {
   appVersion: getReadableVersion(),
+  systemId: getUniqueId,
   locale: () => Intl.DateTimeFormat().resolvedOptions().locale,
   watchConnection: onChange =>
     NetInfo.addEventListener(({isConnected, type}) =>

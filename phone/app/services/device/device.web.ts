@@ -7,6 +7,7 @@ export const device: Device = {
   appVersion: Array.from(document.querySelectorAll('script[defer]'), script =>
     script.getAttribute('src'),
   ).join(),
+  systemId: async () => 'browser',
   locale: () => navigator.language,
   // NetInfo listens to the connection object alone in Chromium, and so misses going offline.
   watchConnection(onChange) {

@@ -52,6 +52,8 @@ export const notifier: Notifier = {
     });
   },
 
+  dismissAll: () => notifee.cancelDisplayedNotifications(),
+
   vibrate: () => Vibration.vibrate(),
 
   onTap(listener) {

@@ -14,6 +14,9 @@ export const notifier: Notifier = {
     }
   },
 
+  // A browser clears a page's notifications by itself.
+  async dismissAll() {},
+
   vibrate() {
     // Chromium refuses until the page has been touched, and Safari cannot at all.
     if (navigator.userActivation?.hasBeenActive) {

@@ -18,6 +18,8 @@ export type Tap = {id: string; link: ContentLink | null};
 export type Notifier = {
   /** Does nothing while notifications are denied. */
   show(notification: LocalNotification): Promise<void>;
+  /** Clears the tray of what `show` has put there. */
+  dismissAll(): Promise<void>;
   vibrate(): void;
   /** Also hears the tap that started the app. */
   onTap(listener: (tap: Tap) => void): () => void;

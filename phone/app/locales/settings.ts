@@ -1,0 +1,86 @@
+import {bilingual} from './bilingual';
+
+export const settings = bilingual({
+  en: {
+    title: 'Settings',
+    profile: 'Profile',
+    notSet: 'Not set',
+    nickname: 'Nickname',
+    nicknameHint: 'Up to 20 characters. Please don’t use your real name.',
+    ageBand: 'Age',
+    ageBands: {
+      unspecified: 'Not set',
+      under20: 'Under 20',
+      '20s': '20s',
+      '30s': '30s',
+      '40s': '40s',
+      '50s': '50s',
+      '60s': '60s',
+      '70plus': '70 or over',
+    },
+    residency: 'Residence',
+    residencies: {visitor: 'Visitor', resident: 'Resident'},
+    area: 'Area',
+    topics: 'Notification topics',
+    allowNotifications: 'Allow notifications',
+    notificationsOff:
+      'They are off. Messages reach the box when you open the app.',
+    general: 'General',
+    language: 'Language',
+    languages: {device: 'Same as this device', ja: '日本語', en: 'English'},
+    editor: 'Editor sign-in',
+    credit: 'Data credit',
+    deleteData: 'Delete my data',
+    deleteQuestion: 'Delete your data?',
+    deleteMessage:
+      'Your stamps, walks, notifications and profile are deleted from this device, and your profile from the town’s server. This cannot be undone. Used coupons and prizes stay used.',
+    deleteConfirm: 'Delete',
+    deleted: 'Your data has been deleted',
+    deletedOffline:
+      'Deleted from this device. The server’s copy goes when you are next online.',
+    notDeleted: 'The deletion could not be saved yet. Keep the app open.',
+  },
+  ja: {
+    title: '設定',
+    profile: 'プロフィール',
+    notSet: '未設定',
+    nickname: 'ニックネーム',
+    nicknameHint: '20文字まで。本名は使わないでください。',
+    ageBand: '年代',
+    ageBands: {
+      unspecified: '未設定',
+      under20: '19歳以下',
+      '20s': '20代',
+      '30s': '30代',
+      '40s': '40代',
+      '50s': '50代',
+      '60s': '60代',
+      '70plus': '70歳以上',
+    },
+    residency: 'お住まい',
+    residencies: {
+      visitor: 'まちの外（観光・訪問）',
+      resident: 'このまち（住民）',
+    },
+    area: '地区',
+    topics: '受け取るトピック',
+    allowNotifications: '通知を許可する',
+    notificationsOff:
+      '通知はオフです。アプリを開いたときに通知ボックスへ届きます。',
+    general: '一般',
+    language: '言語 / Language',
+    languages: {device: '端末と同じ', ja: '日本語', en: 'English'},
+    editor: '編集者ログイン',
+    credit: 'データの出典',
+    deleteData: 'データを削除',
+    deleteQuestion: 'データを削除しますか？',
+    deleteMessage:
+      'スタンプ、ウォーキングの記録、通知、プロフィールをこの端末から削除し、まちのサーバーからもプロフィールを削除します。元には戻せません。利用済みのクーポンと景品は、利用済みのままです。',
+    deleteConfirm: '削除する',
+    deleted: 'データを削除しました',
+    deletedOffline:
+      'この端末から削除しました。サーバーの分は、次に接続したときに削除します。',
+    notDeleted:
+      '削除をまだ保存できていません。アプリを開いたままお待ちください。',
+  },
+});

@@ -1,0 +1,20 @@
+import {FlatList, StyleSheet, type FlatListProps} from 'react-native';
+import {space} from '../styles/tokens';
+import {columnStyle} from '../ui/Screen';
+import {useRefresh} from './Refresh';
+
+/** A list of cards that grows over the years, with pull to refresh. */
+export function RefreshableList<Item extends {id: string}>(
+  props: FlatListProps<Item>,
+) {
+  return (
+    <FlatList
+      tabIndex={0}
+      contentContainerStyle={[columnStyle, styles.list]}
+      {...useRefresh()}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({list: {gap: space.m, padding: space.l}});

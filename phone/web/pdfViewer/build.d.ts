@@ -1,0 +1,2 @@
+export function writeAndroidViewer(file: string): void;
+export function writeBrowserViewer(folder: string): void;
