@@ -1,9 +1,11 @@
 import {z} from 'zod';
-import {courseSchema} from '../schemas/course';
+import {metersAlong} from '../course/measure';
+import {courseSchema, type RouteLine} from '../schemas/course';
 import {englishText, point} from '../schemas/fields';
 import {hasWalkedCourse} from './finish';
 import type {Guide} from './guide';
-import {pointAt, type Route} from './route';
+import {walkedLine} from './position';
+import {pointAt} from './route';
 import {activeMsAt, type Walk} from './walk';
 
 /** Enough for a drawing, however densely the course was recorded. */
@@ -23,6 +25,7 @@ export const walkRecordSchema = z.object({
   completed: z.boolean(),
   simulated: z.boolean(),
   line: courseSchema.shape.routeLine,
+  walked: courseSchema.shape.routeLine,
   stops: z.array(
     z.object({
       ...named,
@@ -34,15 +37,14 @@ export const walkRecordSchema = z.object({
 });
 export type WalkRecord = z.infer<typeof walkRecordSchema>;
 
-function sketchOf(route: Route | null): WalkRecord['line'] {
-  if (!route || route.line.length <= MOST_POINTS) {
-    return route?.line ?? [];
+function sketchOf(line: RouteLine): RouteLine {
+  if (line.length <= MOST_POINTS) {
+    return line;
   }
+  const alongs = metersAlong(line);
+  const step = (alongs.at(-1) ?? 0) / (MOST_POINTS - 1);
   return Array.from({length: MOST_POINTS}, (_, index) => {
-    const {lat, lng} = pointAt(
-      route,
-      (route.length * index) / (MOST_POINTS - 1),
-    );
+    const {lat, lng} = pointAt({line, alongs}, index * step);
     return [lat, lng];
   });
 }
@@ -58,6 +60,7 @@ export function recordWalk(
   stamps: number,
   now: number,
 ): WalkRecord {
+  const {position} = walk.track;
   return {
     ...nameOf(course),
     id: String(walk.startedAt),
@@ -68,7 +71,8 @@ export function recordWalk(
     stamps,
     completed: hasWalkedCourse(route, walk.track),
     simulated: walk.simulated,
-    line: sketchOf(route),
+    line: sketchOf(course.routeLine),
+    walked: sketchOf(route && position ? walkedLine(route, position) : []),
     stops: stops.map(stop => ({
       ...nameOf(stop.spot),
       spotId: stop.spot.id,

@@ -2,7 +2,7 @@ import {bilingual} from './bilingual';
 
 export const courses = bilingual({
   en: {
-    title: 'Walking courses',
+    title: 'Courses',
     none: 'No courses yet',
     noneHint: 'Courses appear here once the town publishes them.',
     timeFilter: 'Time you have',
@@ -18,6 +18,7 @@ export const courses = bilingual({
     stops_other: '{{count}} stops',
     climb: '{{meters}} m up',
     toStart: '{{distance}} to the start',
+    atStart: 'You are at the start',
     stamps_one: '{{count}} stamp',
     stamps_other: '{{count}} stamps',
     someStamps: 'Stamps {{collected}}/{{total}}',
@@ -72,6 +73,7 @@ export const courses = bilingual({
     stops_other: '{{count}}か所',
     climb: '上り {{meters}} m',
     toStart: 'スタートまで {{distance}}',
+    atStart: 'スタート地点にいます',
     stamps_one: 'スタンプ{{count}}個',
     stamps_other: 'スタンプ{{count}}個',
     someStamps: 'スタンプ {{collected}}/{{total}}',

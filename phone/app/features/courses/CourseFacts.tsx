@@ -18,6 +18,8 @@ import {AppText} from '../../ui/AppText';
 import {Icon, type IconName} from '../../ui/Icon';
 import {Pill} from '../../ui/Pill';
 
+const AT_START_M = 30;
+
 function Fact({
   icon,
   text,
@@ -50,9 +52,15 @@ export function CourseFacts({course}: {course: Course}) {
     shallowEqual,
   );
   const walked = useAppSelector(state => selectHasWalked(state, course.id));
-  const distance = useAppSelector(state => {
+  const toStart = useAppSelector(state => {
     const [here, start] = [selectPosition(state), startOf(course, spots)];
-    return here && start && formatDistance(metersBetween(here, start));
+    const meters = here && start && metersBetween(here, start);
+    if (meters === null) {
+      return null;
+    }
+    return meters <= AT_START_M
+      ? t('courses.atStart')
+      : t('courses.toStart', {distance: formatDistance(meters)});
   });
   const climb = useMemo(() => climbMeters(heightsOf(course) ?? []), [course]);
   return (
@@ -74,15 +82,9 @@ export function CourseFacts({course}: {course: Course}) {
           <Fact icon="trending-up" text={t('courses.climb', {meters: climb})} />
         )}
       </View>
-      {(distance || total > 0 || walked) && (
+      {(toStart || total > 0 || walked) && (
         <View style={styles.row}>
-          {distance && (
-            <Fact
-              icon="navigate"
-              color="link"
-              text={t('courses.toStart', {distance})}
-            />
-          )}
+          {toStart && <Fact icon="navigate" color="link" text={toStart} />}
           {total > 0 && (
             <Pill
               tone="accent"

@@ -20,7 +20,7 @@ function LegLine({
 }) {
   const {t} = useTranslation();
   return (
-    <View style={[styles.leg, isStraight && styles.straight]}>
+    <View style={styles.leg}>
       {leg && leg.meters >= SHORTEST_LEG_M && (
         <AppText variant="caption">
           {t(isStraight ? 'courses.straightLeg' : 'courses.leg', {
@@ -58,6 +58,7 @@ export function StopList({guide, selected, onSelect, rowRef}: Props) {
   const {route, stops} = guide;
   return (
     <View style={styles.list}>
+      {route && <View style={styles.rail} />}
       {route && <End look="start" />}
       {stops.map(stop => (
         <Fragment key={stop.index}>
@@ -90,11 +91,15 @@ const styles = StyleSheet.create({
   },
   leg: {
     minHeight: space.l,
-    marginLeft: 22.5,
-    paddingLeft: space.xl,
+    paddingLeft: 50,
     paddingVertical: space.xs,
-    borderLeftWidth: 3,
-    borderColor: colors.accent,
   },
-  straight: {borderColor: colors.rule},
+  rail: {
+    position: 'absolute',
+    top: space.xl,
+    bottom: space.xl,
+    left: 22.5,
+    width: 3,
+    backgroundColor: colors.accent,
+  },
 });

@@ -12,6 +12,8 @@ import {sized, useTextScale} from '../../styles/typography';
 import {AppText} from '../../ui/AppText';
 import {Icon, type IconName} from '../../ui/Icon';
 
+const STALE_MS = 60_000;
+
 /** No fix is good to the metre, and a figure that flickers is hard to read. */
 const roughly = (meters: number) =>
   formatDistance(Math.max(5, Math.round(meters / 5) * 5));
@@ -69,6 +71,12 @@ function Heading({aim, stopCount}: {aim: Aim; stopCount: number}) {
   const {t} = useTranslation();
   const name = useAimName(aim);
   const mayLocate = useAppSelector(selectMayLocate);
+  const hasRoom = useTextScale() < 1.5;
+  const isStale = useAppSelector(
+    ({app, walk}) =>
+      app.now - (walk?.track.gate.believed?.time ?? 0) > STALE_MS &&
+      !walk?.simulated,
+  );
   const {kind, stop, way} = aim;
   const isOff = kind === 'route';
   const leads = {
@@ -95,20 +103,24 @@ function Heading({aim, stopCount}: {aim: Aim; stopCount: number}) {
           role={isOff ? 'alert' : undefined}>
           {leads[kind]}
         </AppText>
-        <AppText variant="title" numberOfLines={3} style={styles.name}>
+        <AppText
+          variant="title"
+          numberOfLines={3}
+          style={hasRoom && styles.name}>
           {name}
         </AppText>
-        {way ? (
+        {way && (
           <View style={styles.way}>
-            <AppText variant="display" style={styles.distance}>
+            <AppText variant="display" style={hasRoom && styles.distance}>
               {roughly(way.meters)}
             </AppText>
             <AppText variant="heading" color="body">
               {t(`walk.compass.${compassPoint(way.bearing)}`)}
             </AppText>
           </View>
-        ) : (
-          mayLocate && <AppText variant="detail">{t('walk.locating')}</AppText>
+        )}
+        {mayLocate && isStale && (
+          <AppText variant="detail">{t('walk.locating')}</AppText>
         )}
       </View>
     </View>

@@ -1,13 +1,16 @@
+import {DWELL_MS} from '@town-guide/core/stamps/dwell';
 import {textIn} from '@town-guide/core/text/language';
 import type {Stop} from '@town-guide/core/walk/guide';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SpotPicture} from '../../parts/spot/SpotPicture';
-import {useLanguage} from '../../state/hooks';
+import {useAppSelector, useLanguage} from '../../state/hooks';
+import {selectSpotStamp} from '../../state/stamps/selectors';
 import {colors, radii, space} from '../../styles/tokens';
 import {useTextScale} from '../../styles/typography';
 import {AppText} from '../../ui/AppText';
 import {Icon} from '../../ui/Icon';
+import {Pill} from '../../ui/Pill';
 import {Touchable} from '../../ui/Touchable';
 
 /** Comes up at a stop, and covers neither the map nor the way on. */
@@ -20,6 +23,7 @@ export function StoryCard({
 }) {
   const {t} = useTranslation();
   const language = useLanguage();
+  const stamp = useAppSelector(state => selectSpotStamp(state, spot.id));
   const hasRoom = useTextScale() < 1.5;
   const opening =
     textIn(language, spot, 'summary') || textIn(language, spot, 'body');
@@ -34,10 +38,24 @@ export function StoryCard({
           {textIn(language, spot, 'name')}
         </AppText>
         {opening ? (
-          <AppText variant="detail" numberOfLines={3}>
+          <AppText variant="detail" numberOfLines={stamp ? 2 : 3}>
             {opening}
           </AppText>
         ) : null}
+        {stamp === 'missing' && (
+          <Pill
+            tone="accent"
+            icon="ribbon"
+            label={t('walk.stayForStamp', {seconds: DWELL_MS / 1000})}
+          />
+        )}
+        {stamp === 'collected' && (
+          <Pill
+            tone="good"
+            icon="checkmark"
+            label={t('courses.stampCollected')}
+          />
+        )}
       </View>
       <Icon name="chevron-up" size={20} color={colors.accentText} />
     </Touchable>

@@ -7,11 +7,11 @@ import {StyleSheet} from 'react-native';
 import {CourseMap} from '../../parts/course/CourseMap';
 import {extentOf} from '../../parts/course/coursePins';
 import {useStopPins} from '../../parts/course/useStopPins';
+import {MapButton} from '../../parts/map/LocateButton';
 import type {Camera, MapLine} from '../../parts/map/types';
 import {useLanguage} from '../../state/hooks';
 import type {CurrentWalk} from '../../state/walk/selectors';
-import {colors, radii, shadows, space} from '../../styles/tokens';
-import {IconButton} from '../../ui/IconButton';
+import {useTextScale} from '../../styles/typography';
 
 const WALKING_ZOOM = 17;
 /** Further from the route than this, the walker alone on the map would say nothing. */
@@ -25,6 +25,8 @@ type Props = CurrentWalk & {
 export function WalkMap({guide, walk: {track}, aim, onStopPress}: Props) {
   const {t} = useTranslation();
   const language = useLanguage();
+  // The offline message inside it grows with the text.
+  const minHeight = 50 + 130 * useTextScale();
   const {course, route, stops} = guide;
   const [mode, setMode] = useState<'following' | 'whole' | 'dragged'>(
     'following',
@@ -81,30 +83,17 @@ export function WalkMap({guide, walk: {track}, aim, onStopPress}: Props) {
       position={here}
       onPinPress={id => onStopPress(Number(id))}
       onUserMove={() => setMode('dragged')}
-      style={styles.map}>
+      style={[styles.map, {minHeight}]}>
       {here && (
-        <IconButton
+        <MapButton
           icon={isFollowing ? 'expand-outline' : 'navigate'}
-          color={colors.link}
+
           label={t(isFollowing ? 'walk.wholeCourse' : 'map.locate')}
           onPress={() => setMode(isFollowing ? 'whole' : 'following')}
-          style={styles.viewButton}
         />
       )}
     </CourseMap>
   );
 }
 
-const styles = StyleSheet.create({
-  map: {flexGrow: 1, minHeight: 260},
-  viewButton: {
-    ...shadows.floating,
-    position: 'absolute',
-    right: space.l,
-    bottom: space.xxl,
-    width: 50,
-    height: 50,
-    borderRadius: radii.pill,
-    backgroundColor: colors.white,
-  },
-});
+const styles = StyleSheet.create({map: {flexGrow: 1}});

@@ -69,16 +69,19 @@ function WalkUnderWay({outlook, ...current}: CurrentWalk & {outlook: Outlook}) {
   const [listing, setListing] = useState(false);
   const [reading, setReading] = useState<number | null>(null);
   const story = guide.stops[reading ?? -1];
-  // Large text leaves no room to keep the buttons in view.
-  const hasFooter = useTextScale() < 1.5;
+  // Large text leaves no room to keep the buttons in view, nor the story under the map.
+  const hasRoom = useTextScale() < 1.5;
+  const storyCard = atStop && (
+    <StoryCard stop={atStop} onPress={() => setReading(atStop.index)} />
+  );
   const controls = <WalkControls walk={walk} />;
   return (
     <Screen
       title={textIn(language, guide.course, 'name')}
-      footer={hasFooter && controls}
+      footer={hasRoom && controls}
       actions={
         <>
-          {walk.simulated && hasFooter && (
+          {walk.simulated && hasRoom && (
             <View>
               <Pill label={t('walk.simulated')} />
             </View>
@@ -96,12 +99,11 @@ function WalkUnderWay({outlook, ...current}: CurrentWalk & {outlook: Outlook}) {
       <ScrollColumn contentContainerStyle={styles.column}>
         <Guidance {...current} aim={aim} />
         {!walk.simulated && <LocationBanner style={styles.inset} />}
+        {!hasRoom && storyCard}
         <WalkMap {...current} aim={aim} onStopPress={setReading} />
-        {atStop && (
-          <StoryCard stop={atStop} onPress={() => setReading(atStop.index)} />
-        )}
+        {hasRoom && storyCard}
         <WalkProgress course={guide.course} outlook={outlook} />
-        {!hasFooter && <View style={styles.inset}>{controls}</View>}
+        {!hasRoom && <View style={styles.inset}>{controls}</View>}
       </ScrollColumn>
       {listing && (
         <Sheet title={t('walk.allStops')} onClose={() => setListing(false)}>

@@ -95,7 +95,11 @@ function Summary({record}: {record: WalkRecord}) {
             <RouteDrawing
               label={t('courses.drawing', {name})}
               camera={{fit: extentOf(record.line, stops)}}
-              lines={[{id: 'route', points: record.line, look: 'route'}]}
+              // Here the colour goes to what was walked, and the grey to what was not.
+              lines={[
+                {id: 'course', points: record.line, look: 'walked'},
+                {id: 'walked', points: record.walked, look: 'route'},
+              ]}
               pins={coursePins(
                 record.line,
                 stops.map(stop => ({...stop, greyed: !stop.reached})),

@@ -10,6 +10,28 @@ export const drawnFont = {
 };
 const rim = {stroke: colors.white, strokeWidth: 2};
 
+function StampBadge({collected}: {collected: boolean}) {
+  return (
+    <G transform="translate(12 -12)">
+      <Circle
+        r={7.5}
+        fill={collected ? colors.good : colors.accentWash}
+        {...rim}
+      />
+      <Path
+        d={
+          collected
+            ? 'M-3 0L-1 2.5L3 -2.5'
+            : 'M-1 1L-2 4M1 1L2 4M0 1A2.2 2.2 0 1 1 0.01 1'
+        }
+        fill="none"
+        stroke={collected ? colors.white : colors.accentText}
+        strokeWidth={1.5}
+      />
+    </G>
+  );
+}
+
 /** A map pin in SVG, around the origin. */
 export function DrawnPin({look, selected}: Pick<MapPin, 'look' | 'selected'>) {
   switch (look.kind) {
@@ -59,6 +81,12 @@ export function DrawnPin({look, selected}: Pick<MapPin, 'look' | 'selected'>) {
             fill={colors.white}>
             {look.number}
           </Text>
+          {look.end && (
+            <G transform="translate(-13 -12) scale(0.7)">
+              <DrawnPin look={{kind: look.end}} />
+            </G>
+          )}
+          {look.stamp && <StampBadge collected={look.stamp === 'collected'} />}
         </>
       );
     default:

@@ -13,16 +13,16 @@ import type {RouteLine} from '@town-guide/core/schemas/course';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Svg, {G, Path, Text} from 'react-native-svg';
+import Svg, {G, Path, Rect, Text} from 'react-native-svg';
 
 import {colors} from '../../styles/tokens';
 import {arrowsOn} from '../map/arrows';
-import {layerOf, lineLooks} from '../map/looks';
+import {layerOf, lineLooks, MAP_GROUND} from '../map/looks';
 import type {Camera, MapLine, MapPin} from '../map/types';
 import {drawnFont, DrawnPin} from './DrawnPin';
 
 const STREET_ZOOM = 16.5;
-const margins = {top: 22, right: 30, bottom: 30, left: 30};
+const margins = {top: 26, right: 30, bottom: 38, left: 30};
 const SCALE_LENGTHS_M = [
   50_000, 10_000, 5000, 2000, 1000, 500, 200, 100, 50, 20,
 ];
@@ -67,6 +67,15 @@ function ScaleAndNorth({view, size}: {view: MapView; size: Size}) {
     SCALE_LENGTHS_M.find(length => length / perPoint <= LONGEST_SCALE) ?? 10;
   return (
     <G transform={`translate(12 ${size.height - 10})`}>
+      <Rect
+        x={-6}
+        y={-17}
+        width={86 + meters / perPoint}
+        height={23}
+        rx={6}
+        fill={MAP_GROUND}
+        opacity={0.85}
+      />
       <Path d="M4 -13L8 0L4 -3L0 0Z" fill={colors.body} />
       <Text {...smallPrint} x={11}>
         {t('walk.north')}

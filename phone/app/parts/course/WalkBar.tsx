@@ -77,7 +77,7 @@ export function WalkBar() {
           <Icon name="walk" size={20} />
         </View>
         <View style={styles.words}>
-          <AppText variant="detail" color="white" bold numberOfLines={1}>
+          <AppText variant="detail" color="white" bold numberOfLines={2}>
             {words.lead}
           </AppText>
           <AppText variant="caption" color="white" numberOfLines={1}>
@@ -99,6 +99,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.s,
   },
-  disc: {padding: 6, borderRadius: radii.pill, backgroundColor: colors.accent},
+  disc: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
   words: {flex: 1},
 });

@@ -4,7 +4,7 @@ import type {RouteLine} from '@town-guide/core/schemas/course';
 import {i18n} from '../../locales';
 import type {MapPin, StampState} from '../map/types';
 
-const SAME_PLACE_M = 30;
+const SAME_PLACE_M = 45;
 
 export type PinnedStop = {
   point: Point | null;
@@ -31,6 +31,26 @@ function endPins(line: RouteLine): MapPin[] {
         pin('start', start, i18n.t('courses.start')),
         pin('finish', finish, i18n.t('courses.finish')),
       ];
+}
+
+/** A stop's pin would hide a start or finish beside it, so it carries that as a badge. */
+function withEnd(pins: MapPin[], end: MapPin): MapPin[] {
+  const host = pins.find(
+    ({at, look}) =>
+      look.kind === 'number' &&
+      !look.end &&
+      metersBetween(at, end.at) <= SAME_PLACE_M,
+  );
+  if (host?.look.kind !== 'number') {
+    return [end, ...pins];
+  }
+  const look = {
+    ...host.look,
+    end: end.look.kind === 'start' ? 'start' : 'finish',
+  } as const;
+  return pins.map(pin =>
+    pin === host ? {...pin, look, caption: end.caption} : pin,
+  );
 }
 
 /** A stop's pin has its index as its id. A place visited twice shows the visit that matters now. */
@@ -63,7 +83,7 @@ export function coursePins(
       });
     }
   });
-  return [...endPins(line), ...byPlace.values()];
+  return endPins(line).reduce(withEnd, [...byPlace.values()]);
 }
 
 export const extentOf = (

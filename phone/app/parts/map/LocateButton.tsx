@@ -1,9 +1,15 @@
+import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {colors, radii, shadows, space} from '../../styles/tokens';
 import {IconButton} from '../../ui/IconButton';
 
-/** Goes in a map's lower right corner. `active` is for a map that follows the user. */
+/** Goes in a map's lower right corner. */
+export function MapButton(props: ComponentProps<typeof IconButton>) {
+  return <IconButton {...props} color={colors.link} style={styles.button} />;
+}
+
+/** `active` is for a map that follows the user. */
 export function LocateButton({
   onPress,
   active,
@@ -13,12 +19,10 @@ export function LocateButton({
 }) {
   const {t} = useTranslation();
   return (
-    <IconButton
+    <MapButton
       icon={active ? 'navigate' : 'navigate-outline'}
-      color={colors.link}
       label={t('map.locate')}
       onPress={onPress}
-      style={styles.button}
     />
   );
 }

@@ -85,6 +85,11 @@ export function PinFace({look, selected}: Pick<MapPin, 'look' | 'selected'>) {
       ) : (
         <DiscView {...discOf(look)} />
       )}
+      {look.kind === 'number' && look.end && (
+        <View style={styles.leftCorner}>
+          <DiscView {...discOf({kind: look.end})} size={22} />
+        </View>
+      )}
       {look.kind === 'number' && look.stamp && (
         <View style={styles.corner}>
           <DiscView size={20} {...stampDiscs[look.stamp]} />
@@ -111,5 +116,6 @@ const styles = StyleSheet.create({
     borderColor: colors.white,
   },
   text: {...fonts.bold, fontSize: 14, lineHeight: 18},
+  leftCorner: {position: 'absolute', top: 0, left: 0},
   corner: {position: 'absolute', top: 0, right: 0},
 });

@@ -7,7 +7,14 @@ export type StampState = 'collected' | 'missing';
 
 export type PinLook =
   | {kind: 'category'; category: Category}
-  | {kind: 'number'; number: number; passed?: boolean; stamp?: StampState}
+  | {
+      kind: 'number';
+      number: number;
+      passed?: boolean;
+      stamp?: StampState;
+      /** The stop is also where the course starts or finishes. */
+      end?: 'start' | 'finish';
+    }
   | {kind: 'stamp'; stamp: StampState}
   | {kind: 'count'; count: number}
   | {kind: 'arrow'; degrees: number}

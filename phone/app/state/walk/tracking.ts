@@ -3,11 +3,12 @@ import {listSizeOf} from '@town-guide/core/media';
 import {STAMP_RADIUS_M} from '@town-guide/core/stamps/dwell';
 import {advanceWalk, checkForgotten} from '@town-guide/core/walk/walk';
 import {appStarted, clockTicked} from '../app';
+import {backgroundStopPressed} from '../sensors/choices';
 import {fixesArrived, sensorNeedSet} from '../sensors/sensorsSlice';
 import type {RootState} from '../slices';
 import {selectTargets} from '../stamps/selectors';
 import type {Effect} from '../store';
-import {changeWalk, clockOf, endWalk} from './actions';
+import {changeWalk, clockOf, endWalk, pause} from './actions';
 import {selectCurrentWalk, selectIsWalking, selectOutlook} from './selectors';
 
 /** At the finish the walk stays open this long for the last story, and longer for a stamp. */
@@ -63,11 +64,15 @@ export const trackWalk: Effect = (listen, {dispatch, getState}) => {
 };
 
 export const senseWhileWalking: Effect = (listen, {dispatch}) => {
+  listen({
+    actionCreator: backgroundStopPressed,
+    effect: () => dispatch(pause()),
+  });
   const wantsFixes = (state: RootState) =>
     selectIsWalking(state) && !state.walk?.simulated;
   listen({
     predicate: (_, state) =>
-      wantsFixes(state) !== 'walk' in state.sensors.needs,
+      wantsFixes(state) !== Boolean(state.sensors.needs.walk),
     effect: (_, {getState}) =>
       void dispatch(
         sensorNeedSet({

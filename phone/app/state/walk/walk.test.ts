@@ -1,6 +1,7 @@
+import {at} from '@town-guide/core/walk/testing/shapes';
 import {writeAsStringAsync} from 'expo-file-system/legacy';
 import {Image} from 'expo-image';
-import {Vibration} from 'react-native';
+import {Platform, Vibration} from 'react-native';
 import {disk} from '../../testing/fakeDisk';
 import {setAppState} from '../../testing/fakeForeground';
 import {gps} from '../../testing/fakeLocation';
@@ -21,7 +22,6 @@ import {dataDeleted} from '../dataDeleted';
 import {sensorsChosen} from '../sensors/choices';
 import {endWalk, pause, resume, startWalk} from './actions';
 import {selectHasWalked, selectOutlook} from './selectors';
-import {at} from '@town-guide/core/walk/testing/shapes';
 
 const MINUTE = 60_000;
 const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
@@ -37,13 +37,16 @@ async function begin(content = {}, options = {}) {
   return app;
 }
 
+// Android, where timers stop with the screen and a service keeps the walk alive.
 beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   jest.useFakeTimers();
   allow();
 });
 
 test('a whole walk is tracked, told and recorded with the screen off', async () => {
   const {store} = await begin();
+  expect(tray.service).not.toBeNull();
   setAppState('background');
   walkThrough([0, 0], [300, 0]);
   stayAt(300, 0, 40);
@@ -118,6 +121,12 @@ test('a pause stops the receiver and the clock', async () => {
   await store.dispatch(endWalk());
   expect(recordsOf(store)).toMatchObject([{minutes: 4, completed: false}]);
   expect(selectHasWalked(store.getState(), course.id)).toBe(false);
+});
+
+test('Stop on the ongoing notification pauses the walk', async () => {
+  const {store} = await begin();
+  tray.pressStop();
+  expect(store.getState().walk?.status).toBe('paused');
 });
 
 describe('a forgotten walk', () => {
