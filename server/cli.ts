@@ -15,7 +15,9 @@ program
   .description('serve the API and the browser app')
   .option('--demo', 'serve the sample town, apart from any real data')
   .action(async ({demo}) =>
-    (await (demo ? import('./commands/serveDemo') : import('./commands/serve'))).serve(),
+    (
+      await (demo ? import('./commands/serveDemo') : import('./commands/serve'))
+    ).serve(),
   );
 
 const importing = program
@@ -95,6 +97,16 @@ editor
   .command('password <email>')
   .description('set a password from standard input, and end its sessions')
   .action(async email => (await import('./commands/editor')).password(email));
+
+program
+  .command('replay <trace>')
+  .description(
+    'run a recorded walk (CSV with t_s, lat, lng, accuracy_m) through the stamp rule',
+  )
+  .requiredOption('--spot <lat,lng>', 'where the stamp is')
+  .action(async (trace, flags) =>
+    (await import('./commands/replay')).replay(trace, flags),
+  );
 
 program
   .command('backup <file>')
