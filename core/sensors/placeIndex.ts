@@ -4,6 +4,7 @@ import {hasPosition, metersBetween, type Point} from '../geo/distance';
 export type PlaceIndex<Place> = {
   /** Nearest first. */
   within(point: Point, meters: number): (Place & Point)[];
+  nearest(point: Point): (Place & Point) | undefined;
   /** Infinity when no place has a position. */
   metersToNearest(point: Point): number;
 };
@@ -18,7 +19,11 @@ export function indexPlaces<
 >(allPlaces: Place[]): PlaceIndex<Place> {
   const places = allPlaces.filter(hasPosition);
   if (!places[0]) {
-    return {within: () => [], metersToNearest: () => Infinity};
+    return {
+      within: () => [],
+      nearest: () => undefined,
+      metersToNearest: () => Infinity,
+    };
   }
   const squeeze = Math.cos((places[0].lat * Math.PI) / 180);
   const tree = new Flatbush(places.length);
@@ -28,6 +33,8 @@ export function indexPlaces<
   tree.finish();
   const placesAt = (indexes: number[]) =>
     indexes.flatMap(index => places[index] ?? []);
+  const nearest = ({lat, lng}: Point) =>
+    placesAt(tree.neighbors(lng * squeeze, lat, 1))[0];
 
   return {
     within(point, meters) {
@@ -46,11 +53,10 @@ export function indexPlaces<
         .sort((a, b) => a.distance - b.distance)
         .map(({place}) => place);
     },
+    nearest,
     metersToNearest(point) {
-      const [nearest] = placesAt(
-        tree.neighbors(point.lng * squeeze, point.lat, 1),
-      );
-      return nearest ? metersBetween(point, nearest) : Infinity;
+      const place = nearest(point);
+      return place ? metersBetween(point, place) : Infinity;
     },
   };
 }

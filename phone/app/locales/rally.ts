@@ -9,7 +9,6 @@ export const rally = bilingual({
     starts: 'Starts {{date}}',
     ended: 'Ended {{date}}',
     count: '{{collected}} of {{total}} stamps',
-    prize: 'Prize',
     short: '{{stamps}} more for the prize',
     required: 'Stamps needed: {{stamps}}',
     earned: 'You have earned the prize',
@@ -30,7 +29,10 @@ export const rally = bilingual({
     cannotBeCollected:
       'This spot has no position yet, so its stamp cannot be collected.',
     aboutSpot: 'About this spot',
-    next: 'Nearest stamp',
+    nearest: 'Nearest stamp: {{name}}',
+    held: 'Collected',
+    received: 'Received {{time}}',
+    hideMap: 'Hide the map',
     searching: 'Finding your position…',
     toGo: '{{distance}} to go',
     stay: 'Stay here, {{seconds}} s more',
@@ -44,7 +46,6 @@ export const rally = bilingual({
     screenOffNo: 'Stamps arrive only while this app is open.',
     screenOffBrowser:
       'In a browser, stamps arrive only while this page is open.',
-    trial: 'Try it from your desk',
     trialHint: 'This is a sample town. Tap an empty stamp to simulate a visit.',
     simulateVisit: 'Simulate going there',
     simulateBeacon: 'Simulate meeting its beacon',
@@ -57,7 +58,6 @@ export const rally = bilingual({
     starts: '{{date}}から',
     ended: '{{date}}に終了',
     count: 'スタンプ {{total}} 個中 {{collected}} 個',
-    prize: '景品',
     short: '景品まであと {{stamps}} 個',
     required: 'スタンプ {{stamps}} 個で交換',
     earned: '景品と交換できます',
@@ -79,7 +79,10 @@ export const rally = bilingual({
     cannotBeCollected:
       'このスポットは位置が未登録のため、まだスタンプを押せません。',
     aboutSpot: 'スポットを見る',
-    next: 'いちばん近いスタンプ',
+    nearest: '最寄りのスタンプ：{{name}}',
+    held: '獲得済み',
+    received: '{{time}} に受け取りました',
+    hideMap: '地図を閉じる',
     searching: '現在地を確認しています…',
     toGo: 'あと {{distance}}',
     stay: 'この場であと {{seconds}} 秒',
@@ -93,7 +96,6 @@ export const rally = bilingual({
     screenOffNo: 'スタンプはアプリを開いている間だけ押されます。',
     screenOffBrowser:
       'ブラウザでは、このページを開いている間だけスタンプが押されます。',
-    trial: 'その場で試す',
     trialHint:
       'ここは見本のまちです。空いている枠をタップすると、訪問を体験できます。',
     simulateVisit: '訪問をシミュレーション',

@@ -55,8 +55,6 @@ export const sensors = bilingual({
     phoneOnly: 'Only in the phone app.',
     notificationsDenied:
       'Notifications are not allowed, so alerts cannot be shown.',
-    simulating: 'Your position is being simulated.',
-    stopSimulating: 'Stop',
     channels: {
       news: 'Town news',
       stamps: 'New stamps',
@@ -131,8 +129,6 @@ export const sensors = bilingual({
     phoneOnly: 'スマートフォンアプリでのみ使えます。',
     notificationsDenied:
       '通知が許可されていないため、お知らせを表示できません。',
-    simulating: '現在地をシミュレーション中です。',
-    stopSimulating: 'やめる',
     channels: {
       news: 'まちのお知らせ',
       stamps: 'スタンプ獲得',

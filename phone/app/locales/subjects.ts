@@ -14,6 +14,8 @@ export {map} from './map';
 export {pamphlets} from './pamphlets';
 export {rally} from './rally';
 export {redeem} from './redeem';
+export {sensorCheck} from './sensorCheck';
 export {sensors} from './sensors';
 export {settings} from './settings';
 export {walk} from './walk';
+export {welcome} from './welcome';

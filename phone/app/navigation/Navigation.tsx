@@ -7,6 +7,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useState, type ComponentType} from 'react';
 import type {StackRoutes} from '../config/routes';
 import {WalkBar} from '../parts/course/WalkBar';
+import {StampCelebration} from '../parts/stampMark/StampCelebration';
 import {linkOpened} from '../state/app';
 import {isPublished} from '../state/content/sync';
 import {useAppDispatch, useAppSelector} from '../state/hooks';
@@ -60,6 +61,7 @@ export function Navigation() {
           ))}
         </Stack.Navigator>
       </ScreenBarContext>
+      <StampCelebration />
     </NavigationContainer>
   );
 }

@@ -5,8 +5,8 @@ import type {
   StackRoutes,
   TabRoutes,
 } from '../config/routes';
-import {HomeScreen} from '../features/home/HomeScreen';
 import {GoneScreen} from '../parts/GoneScreen';
+import {HomeTab} from './HomeTab';
 import {lazyScreen} from './lazyScreen';
 
 const lazyEditorScreen = <Name extends EditorRoute>(name: Name) =>
@@ -34,7 +34,7 @@ export const tabScreens: Record<
       () => import('../features/places/MapScreen'),
     ),
   },
-  Home: {path: '', component: HomeScreen},
+  Home: {path: '', component: HomeTab},
   Rally: {
     path: 'rally',
     component: lazyScreen(

@@ -18,6 +18,7 @@ import {deliverOutbox} from './outbox';
 import {pollForPushes} from './inbox/polling';
 import {receivePushes} from './inbox/receiving';
 import {keepPdfs} from './pamphlets/keepPdfs';
+import {simulateVisits} from './stamps/simulatedVisit';
 import type {Effect} from './store';
 import {alertWalker} from './walk/alerts';
 import {playSimulatedWalk} from './walk/simulation';
@@ -40,6 +41,7 @@ export const effects: Effect[] = [
   keepStopPictures,
   alertWalker,
   playSimulatedWalk,
+  simulateVisits,
   alertNearby,
   warnOfLostLocation,
   openTappedNotifications,

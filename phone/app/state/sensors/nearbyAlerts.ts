@@ -34,7 +34,7 @@ export const alertLogSlice = createSlice({
 });
 const {alertLogged} = alertLogSlice.actions;
 
-const selectSpotIndex = createSelector(
+export const selectSpotIndex = createSelector(
   [(state: RootState) => selectItems(state, 'spots')],
   indexPlaces,
 );
