@@ -9,11 +9,11 @@ export const emailSchema = field
   .text(254)
   .toLowerCase()
   .pipe(z.email(rule('email')));
-export const newPasswordSchema = z.string(rule('required')).min(10).max(200);
+export const newPasswordSchema = field.anyText.min(10).max(200);
 
 export const signInSchema = z.object({
   email: emailSchema,
-  password: z.string(rule('required')).min(1, rule('required')).max(200),
+  password: field.anyText.min(1, rule('required')).max(200),
 });
 export const editorInputSchema = z.object({
   email: emailSchema,

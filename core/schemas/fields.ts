@@ -3,13 +3,18 @@ import {isStoredMedia} from '../media';
 import {rule, type RuleName} from './messages';
 
 /** Ids are database keys, and neither database can hold a NUL in one. */
+/** A message given to the string itself would also replace those of its length limits. */
+export const anyText = z.string({
+  error: ({code}) => (code === 'invalid_type' ? 'required' : undefined),
+});
+
 export const id = z
   .string(rule('required'))
   .min(1, rule('required'))
   .max(64)
   .refine(value => !value.includes('\0'), rule('invalid'));
 
-export const text = (max: number) => z.string(rule('required')).trim().max(max);
+export const text = (max: number) => anyText.trim().max(max);
 export const requiredText = (max: number) => text(max).min(1, rule('required'));
 export const optionalText = (max: number) =>
   text(max)
