@@ -124,7 +124,9 @@ export function openSqlite(file: string): Database {
     async close() {
       await reader.destroy();
       // libsql closes late. This empties the log now if it can; if not, the log is safe to keep.
-      await sql`pragma wal_checkpoint(truncate)`.execute(writer).catch(() => {});
+      await sql`pragma wal_checkpoint(truncate)`
+        .execute(writer)
+        .catch(() => {});
       await writer.destroy();
     },
   };
