@@ -56,7 +56,7 @@ export async function buildServer() {
 
 export function buildWebIfStale() {
   const builtAt =
-    statSync(path.join(webFolder, 'offline.js'), {throwIfNoEntry: false})
+    statSync(path.join(webFolder, 'offline.js.br'), {throwIfNoEntry: false})
       ?.mtimeMs ?? 0;
   const sources = globSync(
     ['package-lock.json', 'core/**', 'phone/*.*', 'phone/{app,public,web}/**'],
@@ -75,6 +75,7 @@ export function buildWebIfStale() {
         stdio: ['ignore', 2, 2],
       },
     );
+    addWebExtras(webFolder);
     execFileSync(
       process.execPath,
       [
@@ -84,7 +85,6 @@ export function buildWebIfStale() {
       ],
       {cwd: webFolder},
     );
-    addWebExtras(webFolder);
   }
 }
 

@@ -1,7 +1,15 @@
 // A backup is a data folder in a .tar.gz, on SQLite whichever database it came from.
 // So an old backup is brought up to date by the same migrations as an old database.
 import {existsSync, statSync} from 'node:fs';
-import {access, mkdir, readdir, rename, rm, symlink, writeFile} from 'node:fs/promises';
+import {
+  access,
+  mkdir,
+  readdir,
+  rename,
+  rm,
+  symlink,
+  writeFile,
+} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {create, extract} from 'tar';
@@ -16,7 +24,11 @@ import {copyTables} from './copyTables';
 const isMediaEntry = (entry: string) => /^media\/\w[\w.-]*$/.test(entry);
 
 /** Safe while serving. An earlier `file` is replaced only by a whole backup. */
-export const writeBackup = (data: TownData, file: string, {media = true} = {}) =>
+export const writeBackup = (
+  data: TownData,
+  file: string,
+  {media = true} = {},
+) =>
   withScratchPath(tmpdir(), async dataFolder => {
     await usingTownData({dataFolder}, async copy => {
       await data.db.snapshot(from => copy.db.write(to => copyTables(from, to)));
@@ -31,7 +43,10 @@ export const writeBackup = (data: TownData, file: string, {media = true} = {}) =
     const names = media ? await readdir(data.mediaFolder) : [];
     const entries = names.map(name => `media/${name}`).filter(isMediaEntry);
     await withScratchPath(path.dirname(file), async partial => {
-      const archive = create({cwd: dataFolder, gzip: {level: 1}, portable: true, strict: true}, [DATABASE_FILE, ...entries]);
+      const archive = create(
+        {cwd: dataFolder, gzip: {level: 1}, portable: true, strict: true},
+        [DATABASE_FILE, ...entries],
+      );
       await writeFile(partial, archive, {mode: 0o600, flush: true});
       await rename(partial, file);
     });
