@@ -294,13 +294,13 @@ test('a course comes from a file or from taps, and its stops are ordered', async
     elevations: [0, 40, 100],
   });
 
-  await press(page, 'Draw on map');
+  await press(page, 'Draw it');
   await answer(page, 'Clear');
-  await answer(page, 'Foot');
+  await answer(page, '2 Foot');
   await tapMap(page, 40, 200);
   await tapMap(page, 340, 120);
   await answer(page, 'Undo');
-  await answer(page, 'Top');
+  await answer(page, '1 Top');
   await answer(page, 'Done');
   await press(page, 'Suggest stops along the route');
   await answer(page, 'Replace the stops');

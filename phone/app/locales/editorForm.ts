@@ -2,6 +2,7 @@ import {bilingual} from './bilingual';
 
 export const editorForm = bilingual({
   en: {
+    required: 'Required',
     name: 'Name',
     title: 'Title',
     text: 'Text',
@@ -142,7 +143,7 @@ export const editorForm = bilingual({
       fenced: 'Only people near a place',
       fencedHint: 'It reaches only phones that have location on.',
       radius: 'Radius (m)',
-      within: 'Within {{radiusM}} m of {{lat}}, {{lng}}',
+      within: 'Within {{meters}} m of {{place}}',
       send: 'Send',
       confirmTitle: 'Send this push?',
       confirm: 'It cannot be changed or taken back.',
@@ -154,6 +155,7 @@ export const editorForm = bilingual({
     },
   },
   ja: {
+    required: '必須',
     name: '名称',
     title: 'タイトル',
     text: '本文',
@@ -293,7 +295,7 @@ export const editorForm = bilingual({
       fenced: 'ある場所の近くにいる人だけ',
       fencedHint: '位置情報をオンにしている端末だけに届きます。',
       radius: '半径（m）',
-      within: '{{lat}}, {{lng}} から {{radiusM}} m 以内',
+      within: '{{place}} から {{meters}} m 以内',
       send: '送信',
       confirmTitle: 'この内容で送信しますか？',
       confirm: '送信後は、変更も取り消しもできません。',

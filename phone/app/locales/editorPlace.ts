@@ -102,7 +102,7 @@ export const editorPlace = bilingual({
       preview: 'Map of the route',
       load: 'Load a file',
       which: 'Which route in the file?',
-      draw: 'Draw on map',
+      draw: 'Draw it',
       drawHint: 'Tap the start, then each turn.',
       drawn: '{{distance}} so far. Tap the next turn.',
       undo: 'Undo',

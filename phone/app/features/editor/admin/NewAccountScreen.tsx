@@ -29,6 +29,7 @@ function AccountFields() {
       <TextEntry
         control={control}
         name="email"
+        required
         label={t('editor.email')}
         {...emailKeyboard}
       />
@@ -36,6 +37,7 @@ function AccountFields() {
       <TextEntry
         control={control}
         name="password"
+        required
         label={t('editor.password')}
         hint={t('editorAdmin.accounts.passwordHint')}
         {...verbatim}

@@ -18,7 +18,7 @@ export function CourseFields() {
   return (
     <>
       <Panel>
-        <TextEntry control={control} name="name" label={labels.name} />
+        <TextEntry control={control} name="name" required label={labels.name} />
         <TextEntry
           control={control}
           name="body"

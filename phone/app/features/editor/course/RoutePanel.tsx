@@ -84,7 +84,7 @@ export function RoutePanel() {
           />
           <Button
             look="plain"
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('editorPlace.course.draw')}
             onPress={() => setSheet('drawing')}
           />

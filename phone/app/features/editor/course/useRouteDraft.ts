@@ -26,7 +26,7 @@ export function useRouteDraft() {
             id: `stop ${index}`,
             at: {lat: spot.lat, lng: spot.lng},
             look: {kind: 'number', number: index + 1},
-            label: spot.name,
+            label: `${index + 1} ${spot.name}`,
           },
         ]
       : [];

@@ -1,4 +1,5 @@
 import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {TextField, type TextFieldProps} from '../../../ui/TextField';
 import {useEntry, type EntryProps} from './tools';
 
@@ -18,6 +19,7 @@ export const fewLines = {multiline: true, style: {minHeight: 72}} as const;
 
 type Props<Draft extends FieldValues> = EntryProps<Draft, string> &
   Omit<TextFieldProps, 'value' | 'ref'> & {
+    required?: boolean;
     /** Sees each change first, and returns true if it has dealt with it. */
     intercept?: (text: string, before: string) => boolean;
   };
@@ -26,8 +28,10 @@ export function TextEntry<Draft extends FieldValues>({
   control,
   name,
   intercept,
+  required,
   ...field
 }: Props<Draft>) {
+  const {t} = useTranslation();
   const {value, change, error, ref} = useEntry<Draft, string>({
     control,
     name,
@@ -36,6 +40,8 @@ export function TextEntry<Draft extends FieldValues>({
   return (
     <TextField
       autoComplete="off"
+      aria-required={required}
+      placeholder={required ? t('editorForm.required') : undefined}
       {...field}
       ref={ref}
       value={value}

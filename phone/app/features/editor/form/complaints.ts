@@ -29,7 +29,10 @@ export function placeComplaints(
   const placed: Complaints = {};
   for (const [path, message] of Object.entries(complaints)) {
     const [outermost = path] = path.split('.');
-    const field = renamed[path] ?? (shown.has(outermost) ? outermost : path);
+    const field =
+      renamed[path] ??
+      renamed[outermost] ??
+      (shown.has(outermost) ? outermost : path);
     placed[field] ??= message;
   }
   return placed;

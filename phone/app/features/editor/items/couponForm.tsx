@@ -47,10 +47,16 @@ export function CouponFields() {
   return (
     <>
       <Panel>
-        <TextEntry control={control} name="title" label={labels.title} />
+        <TextEntry
+          control={control}
+          name="title"
+          required
+          label={labels.title}
+        />
         <TextEntry
           control={control}
           name="discountText"
+          required
           label={labels.discountText}
           hint={t('editorForm.coupon.discountHint')}
         />

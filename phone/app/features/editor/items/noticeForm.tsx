@@ -37,7 +37,12 @@ export function NoticeFields() {
   return (
     <>
       <Panel>
-        <TextEntry control={control} name="title" label={labels.title} />
+        <TextEntry
+          control={control}
+          name="title"
+          required
+          label={labels.title}
+        />
         <TextEntry
           control={control}
           name="body"

@@ -86,7 +86,12 @@ export function PamphletFields() {
   return (
     <>
       <Panel>
-        <TextEntry control={control} name="title" label={labels.title} />
+        <TextEntry
+          control={control}
+          name="title"
+          required
+          label={labels.title}
+        />
       </Panel>
       <PdfPanel />
       <PicturesPanel title={t('editorForm.pamphlet.cover')} />

@@ -53,10 +53,11 @@ export function RallyFields() {
   return (
     <>
       <Panel>
-        <TextEntry control={control} name="name" label={labels.name} />
+        <TextEntry control={control} name="name" required label={labels.name} />
         <TextEntry
           control={control}
           name="prizeName"
+          required
           label={labels.prizeName}
         />
         <PeriodEntry control={control} first="startDate" last="endDate" />
@@ -73,6 +74,7 @@ export function RallyFields() {
         <TextEntry
           control={control}
           name="requiredStamps"
+          required
           label={t('editorForm.rally.required')}
           hint={t('editorForm.rally.requiredHint')}
           inputMode="numeric"

@@ -25,7 +25,12 @@ export function PushFields() {
     <>
       <Banner icon="time-outline" message={t('editorForm.push.late')} />
       <Panel>
-        <TextEntry control={control} name="title" label={labels.title} />
+        <TextEntry
+          control={control}
+          name="title"
+          required
+          label={labels.title}
+        />
         <TextEntry
           control={control}
           name="body"

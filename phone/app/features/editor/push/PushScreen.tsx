@@ -4,6 +4,7 @@ import {
   type Push,
   type PushInput,
 } from '@town-guide/core/schemas/push';
+import {linkedKinds} from '@town-guide/core/schemas/linkedKinds';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '../../../config/routes';
@@ -11,7 +12,9 @@ import {showToast} from '../../../ui/Toasts';
 import {FormScreen} from '../form/FormScreen';
 import {isSame} from '../form/model';
 import {useDesk} from '../session/desk';
+import {pathOf} from '../session/queries';
 import {Facts} from '../shared/Facts';
+import {nameOf, type Item} from '../shared/itemSearch';
 import {useAsk} from '../shared/Questions';
 import {PushFields} from './PushFields';
 import {pushModel} from './pushModel';
@@ -23,23 +26,32 @@ export function PushScreen({navigation}: ScreenProps<'EditorPush'>) {
   // The server sends an id once, so trying again after a lost answer is safe.
   const [id] = useState(() => nanoid());
 
-  function factsOf({
-    title,
-    body,
-    linkType,
-    topic,
-    area,
-    geofence,
-  }: PushInput): [string, string][] {
+  async function targetOf({linkType, linkId}: PushInput) {
+    if (linkType === 'none' || linkType === 'url' || !linkId) {
+      return linkId ?? '';
+    }
+    return nameOf(
+      await desk.call<Item>({url: pathOf(linkedKinds[linkType], linkId)}),
+    );
+  }
+
+  function factsOf(
+    {title, body, topic, area, geofence}: PushInput,
+    target: string,
+  ): [string, string][] {
     const limits = [
       topic && `${t('editorForm.push.topic')}: ${topic}`,
       area && `${t('editorForm.push.area')}: ${area}`,
-      geofence && t('editorForm.push.within', geofence),
+      geofence &&
+        t('editorForm.push.within', {
+          meters: geofence.radiusM,
+          place: `${geofence.lat}, ${geofence.lng}`,
+        }),
     ];
     return [
       [t('editorForm.title'), title],
       [t('editorForm.text'), body],
-      [t('editorForm.link.type'), t(`editorForm.link.types.${linkType}`)],
+      [t('editorForm.link.target'), target],
       [
         t('editorForm.push.audience'),
         limits.filter(Boolean).join('\n') || t('editorForm.push.everyone'),
@@ -52,7 +64,7 @@ export function PushScreen({navigation}: ScreenProps<'EditorPush'>) {
     const agreed = await ask({
       title: t('editorForm.push.confirmTitle'),
       message: t('editorForm.push.confirm'),
-      details: <Facts facts={factsOf(push)} />,
+      details: <Facts facts={factsOf(push, await targetOf(push))} />,
       confirmLabel: t('editorForm.push.sendNow'),
     });
     if (!agreed) {
@@ -69,7 +81,7 @@ export function PushScreen({navigation}: ScreenProps<'EditorPush'>) {
       await ask({
         title: t('editorForm.push.sentBeforeTitle'),
         message: t('editorForm.push.sentBefore'),
-        details: <Facts facts={factsOf(sent)} />,
+        details: <Facts facts={factsOf(sent, await targetOf(sent))} />,
       });
     }
     return true;

@@ -39,6 +39,7 @@ export function createDesk(http: AxiosInstance, onChange: () => void) {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(queries.middleware),
+    enhancers: defaults => defaults({autoBatch: {type: 'tick'}}),
     devTools: false,
   });
   return {

@@ -52,6 +52,8 @@ export const subjects = ['items', 'town', 'accounts', 'form'] as const;
 export const queries = createApi({
   baseQuery,
   tagTypes: subjects,
+  // Other editors work at the same time, and a save must carry the latest `updatedAt`.
+  keepUnusedDataFor: 0,
   endpoints: build => ({
     me: build.query<Editor, void>({
       query: () => '/sessions',
@@ -75,7 +77,7 @@ export const queries = createApi({
       // Comparing thousands of spots costs more than drawing a screenful again.
       structuralSharing: false,
     }),
-    /** What a form starts from. It is never kept, since a save must carry the latest `updatedAt`. */
+    /** What a form starts from.  */
     form: build.query<{town: Town; stored: unknown}, string | null>({
       async queryFn(path, _api, _options, read) {
         const [town, stored] = await Promise.all([
@@ -88,7 +90,6 @@ export const queries = createApi({
           : {data: {town: town.data as Town, stored: stored?.data ?? null}};
       },
       providesTags: ['form'],
-      keepUnusedDataFor: 0,
     }),
   }),
 });

@@ -33,7 +33,7 @@ export function SpotFields() {
   return (
     <>
       <Panel>
-        <TextEntry control={control} name="name" label={labels.name} />
+        <TextEntry control={control} name="name" required label={labels.name} />
         <TextEntry
           control={control}
           name="reading"

@@ -56,7 +56,7 @@ function readSlots(typed: string, before?: Slot[] | null) {
   // "9-17" is a date in a spreadsheet, but here it can only be hours.
   const hours = typed
     .normalize('NFKC')
-    .replace(/(^|[^\d:時])(\d{1,2})(?=\s*(?:[-~〜–,、]|$))/g, '$1$2:00');
+    .replace(/(^|[^\d:時])(\d{1,2})(?=[\s\-~〜–,、]|$)/g, '$1$2:00');
   return parseSchedule({hours, closedDays: '無休'})?.days[0];
 }
 

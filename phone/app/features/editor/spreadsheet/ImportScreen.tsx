@@ -152,7 +152,7 @@ function Review({file, options, report, onOtherFile, onChange}: ReviewProps) {
           label={t('editorImport.category')}
           options={categories}
           labelOf={category => t(`common.categories.${category}`)}
-          value={options.category ?? 'sightseeing'}
+          value={options.category}
           onChange={category => onChange({category})}
         />
       </Panel>
