@@ -28,3 +28,14 @@ export function widened(bounds: Bounds, share: number): Bounds {
     east: bounds.east + lng,
   };
 }
+
+/** Two points that need the same view as all of these, or none. */
+export function cornersOf(points: readonly Point[]): Point[] {
+  const bounds = boundsOf(points);
+  return bounds
+    ? [
+        {lat: bounds.south, lng: bounds.west},
+        {lat: bounds.north, lng: bounds.east},
+      ]
+    : [];
+}

@@ -20,6 +20,10 @@ const isDated = (spot: Spot) => Boolean(spot.eventStart ?? spot.eventEnd);
 export const hasEnded = (spot: Spot, now: number) =>
   spot.category === 'event' && endOf(spot) < now;
 
+/** An event's weekly hours hold only between its dates. */
+export const scheduleInForce = (spot: Spot, now: number) =>
+  startOf(spot) <= now && now <= endOf(spot) ? spot.schedule : null;
+
 /** Tells which events run in what is left of today, or of the coming Saturday and Sunday. */
 export function runsIn(period: EventPeriod, now: number, timeZone: string) {
   const {day: today, weekday} = townClock(now, timeZone);

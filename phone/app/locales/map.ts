@@ -6,11 +6,13 @@ export const map = bilingual({
     noKey: 'The map is not available in this version of the app',
     you: 'Your position',
     locate: 'Show my position',
+    locating: 'Looking for your position',
   },
   ja: {
     offline: 'オフラインのため地図を表示できません',
     noKey: 'このアプリでは地図を表示できません',
     you: '現在地',
     locate: '現在地を表示',
+    locating: '現在地を確認しています',
   },
 });

@@ -1,5 +1,3 @@
-import {Screen} from '../../ui/Screen';
+import {PlaceBrowser} from './PlaceBrowser';
 
-export function MapScreen() {
-  return <Screen title="Map">{null}</Screen>;
-}
+export const MapScreen = () => <PlaceBrowser entrance="map" />;

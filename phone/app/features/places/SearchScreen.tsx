@@ -1,5 +1,3 @@
-import {Screen} from '../../ui/Screen';
+import {PlaceBrowser} from './PlaceBrowser';
 
-export function SearchScreen() {
-  return <Screen title="Search">{null}</Screen>;
-}
+export const SearchScreen = () => <PlaceBrowser entrance="search" />;

@@ -1,0 +1,94 @@
+import {useNavigation} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {sortBySoonest} from '@town-guide/core/places/events';
+import type {FilteredPlaces} from '@town-guide/core/places/filter';
+import {sortByDistance, sortByName} from '@town-guide/core/places/sorting';
+import type {Spot} from '@town-guide/core/schemas/spot';
+import {memo, useCallback, useEffect, useMemo, useRef} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {LocationBanner} from '../../parts/LocationBanner';
+import {MapBanner, type MapTrouble} from '../../parts/map/MapMessage';
+import {useRefresh} from '../../parts/Refresh';
+import {useLanguage} from '../../state/hooks';
+import {space} from '../../styles/tokens';
+import {columnStyle} from '../../ui/Screen';
+import {NoPlaces} from './NoPlaces';
+import {PlaceRow} from './PlaceRow';
+import {ResultLine} from './ResultLine';
+import type {Wish} from './usePlaces';
+import {useSortOrigin} from './useSortOrigin';
+
+type Props = {
+  places: FilteredPlaces;
+  wish: Wish;
+  onWish: (wish: Wish) => void;
+  /** Set when the list stands in for the map. */
+  mapTrouble: MapTrouble | null;
+};
+
+/** Left on, the list would chase its first row to wherever a new order puts it. */
+const KEEP_OFFSET = {disabled: true};
+const idOf = (spot: Spot) => spot.id;
+
+export const PlaceList = memo(function List({places, wish, onWish, mapTrouble}: Props) {
+  const {navigate} = useNavigation();
+  const language = useLanguage();
+  const {refreshing, onRefresh} = useRefresh();
+  const {origin, stale, sortFromHere, touch} = useSortOrigin(wish);
+  const bySoonest = wish.category === 'event' && wish.soonestFirst;
+
+  const spots = useMemo(
+    () =>
+      places.ranks.flatMap(rank => {
+        const sorted = origin ? sortByDistance(rank, origin) : sortByName(rank, language);
+        return bySoonest ? sortBySoonest(sorted, Date.now()) : sorted;
+      }),
+    [places, origin, language, bySoonest],
+  );
+
+  const list = useRef<FlashListRef<Spot>>(null);
+  useEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [wish]);
+
+  const open = useCallback((id: string) => navigate('Spot', {id}), [navigate]);
+  const renderRow = useCallback(({item}: {item: Spot}) => <PlaceRow spot={item} onOpen={open} />, [open]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={spots}
+      keyExtractor={idOf}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={KEEP_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      onTouchStart={touch}
+      onScroll={({nativeEvent}) => nativeEvent.contentOffset.y > 0 && touch()}
+      refreshing={refreshing}
+      onRefresh={() => {
+        sortFromHere();
+        void onRefresh();
+      }}
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={[columnStyle, styles.header]}>
+          {mapTrouble && <MapBanner trouble={mapTrouble} />}
+          <LocationBanner />
+          <ResultLine
+            count={spots.length}
+            ofEvents={wish.category === 'event'}
+            order={bySoonest ? 'soonest' : origin ? 'distance' : 'name'}
+            unknownHours={places.unknownHours}
+            onSortFromHere={stale && !bySoonest ? sortFromHere : undefined}
+          />
+        </View>
+      }
+      ListEmptyComponent={<NoPlaces wish={wish} onWish={onWish} />}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {paddingBottom: space.l},
+  header: {gap: space.xs, paddingHorizontal: space.l},
+});
