@@ -24,7 +24,7 @@ export function joinTexts(texts: string[]): JoinedText {
 
 /** The same texts with only their runs of Latin letters, a small part of a Japanese town's. */
 export const latinRunsOf = ({text}: JoinedText) =>
-  withPositions(text.match(/\0|[A-Za-zÀ-ɏ][ -ɏ・’‐−]*/g)?.join('\n') ?? '');
+  withPositions(text.replace(/[^\0-ɏ’]+/g, '\n'));
 
 function withPositions(text: string): JoinedText {
   const firstInBlock = new Uint32Array(

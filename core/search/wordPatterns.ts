@@ -9,7 +9,7 @@ export type WordPatterns = {
   inLatinDescription: RegExp[];
 };
 
-const ANY_LETTER = '[a-zà-ū]';
+const ANY_LETTER = '[A-Za-zÀ-ū]';
 const MAX_WORDS = 12;
 const MAX_WORD_LENGTH = 64;
 /** Shorter words are too easily another word, or a stray pair of kana in a sentence. */
@@ -27,11 +27,11 @@ export function wordsOf(query: string): string[] {
 }
 
 const compiled = (...patterns: (string | null)[]) =>
-  patterns.flatMap(pattern => (pattern ? new RegExp(pattern, 'gi') : []));
+  patterns.flatMap(pattern => (pattern ? new RegExp(pattern, 'g') : []));
 
 // The look-behind follows the first letter, so the engine can still skip ahead to that letter.
 const startingAWord = (letter: string, slack = 0) =>
-  `${letter}(?<![a-z]{${slack + 1}}.)`;
+  `${letter}(?<!${ANY_LETTER.repeat(slack + 1)}.)`;
 
 export function wordPatterns(word: string): WordPatterns {
   const letters = [...word].filter(letter => !isJoiner(letter));
