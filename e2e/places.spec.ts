@@ -2,7 +2,8 @@ import type {Page} from '@playwright/test';
 import {enlargeText, expectAccessible} from './support/access';
 import {expect, goOffline, openApp, shownText, test} from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', {name, exact: true});
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name, exact: true});
 const card = (page: Page, name: string) => button(page, new RegExp(`^${name}`));
 
 const shrine = {name: 'Old Shrine', category: 'history', lat: 35, lng: 138};
@@ -11,7 +12,9 @@ const shrine = {name: 'Old Shrine', category: 'history', lat: 35, lng: 138};
 async function pressCall(page: Page) {
   const session = await page.context().newCDPSession(page);
   await session.send('Page.enable');
-  const asked = new Promise(resolve => session.on('Page.frameRequestedNavigation', ({url}) => resolve(url)));
+  const asked = new Promise(resolve =>
+    session.on('Page.frameRequestedNavigation', ({url}) => resolve(url)),
+  );
   await button(page, 'Call').click();
   return asked;
 }
@@ -31,7 +34,11 @@ async function pressForSite(page: Page, name: string) {
 /** The names that match, from the top of the screen down. */
 const namesDownTheList = (page: Page, pattern: RegExp) =>
   shownText(page, pattern).evaluateAll(texts =>
-    texts.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top).map(text => text.textContent),
+    texts
+      .sort(
+        (a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top,
+      )
+      .map(text => text.textContent),
   );
 
 test('2. Spot creation', async ({page, town}) => {
@@ -68,7 +75,11 @@ test('4. Sharing', async ({page, town}) => {
 });
 
 test('11. Offline cache: a spot', async ({page, town}) => {
-  await town.add('spots', {...shrine, body: 'Moss and stone.', phone: '000-111-2222'});
+  await town.add('spots', {
+    ...shrine,
+    body: 'Moss and stone.',
+    phone: '000-111-2222',
+  });
   await openApp(page, town, 'category/history');
   await expect(card(page, 'Old Shrine')).toBeVisible();
 
@@ -77,12 +88,15 @@ test('11. Offline cache: a spot', async ({page, town}) => {
   await card(page, 'Old Shrine').click();
   await expect(shownText(page, 'Moss and stone.')).toBeVisible();
   await expect(shownText(page, /Last updated/)).toBeVisible();
-  await expect(shownText(page, 'The map is not available offline')).toBeVisible();
+  await expect(
+    shownText(page, 'The map is not available offline'),
+  ).toBeVisible();
   expect(await pressCall(page)).toBe('tel:000-111-2222');
 });
 
 async function addEateries(town) {
-  const add = (name: string, reading: string, lat: number) => town.add('spots', {category: 'eating', name, reading, lat, lng: 138});
+  const add = (name: string, reading: string, lat: number) =>
+    town.add('spots', {category: 'eating', name, reading, lat, lng: 138});
   await add('一福亭', 'わらいてい', 35.001);
   await add('鰻亭', 'うなぎてい', 35.02);
   await add('魚亭', 'さかなてい', 35.01);
@@ -97,26 +111,41 @@ test('12. Location denied', async ({page, town, context}) => {
   await button(page, 'Eating').click();
 
   await expect(shownText(page, /Location is denied/)).toBeVisible();
-  await expect.poll(() => namesDownTheList(page, /亭$/)).toEqual(['魚亭', '鰻亭', '一福亭']);
+  await expect
+    .poll(() => namesDownTheList(page, /亭$/))
+    .toEqual(['魚亭', '鰻亭', '一福亭']);
   await expect(shownText(page, /\d k?m$/)).toHaveCount(0);
   await expectAccessible(page);
 });
 
-test('with location, the nearest place comes first', async ({page, town, context}) => {
+test('with location, the nearest place comes first', async ({
+  page,
+  town,
+  context,
+}) => {
   await addEateries(town);
   await context.setGeolocation({latitude: 35, longitude: 138, accuracy: 10});
   await context.grantPermissions(['geolocation']);
   await openApp(page, town, 'category/eating');
-  await expect.poll(() => namesDownTheList(page, /亭$|\d k?m$/)).toEqual(['一福亭', '111 m', '魚亭', '1.1 km', '鰻亭', '2.2 km']);
+  await expect
+    .poll(() => namesDownTheList(page, /亭$|\d k?m$/))
+    .toEqual(['一福亭', '111 m', '魚亭', '1.1 km', '鰻亭', '2.2 km']);
 });
 
-test('a search is typed through a Japanese keyboard and carries over to the map', async ({page, town}) => {
+test('a search is typed through a Japanese keyboard and carries over to the map', async ({
+  page,
+  town,
+}) => {
   await addEateries(town);
   await openApp(page, town, 'search');
   await page.getByRole('searchbox').focus();
   const keyboard = await page.context().newCDPSession(page);
   for (const text of ['う', 'うｎ', 'うな', 'うなｇ', 'うなぎ']) {
-    await keyboard.send('Input.imeSetComposition', {text, selectionStart: text.length, selectionEnd: text.length});
+    await keyboard.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
     await expect(page.getByRole('searchbox')).toHaveValue(text);
     await expect.poll(() => namesDownTheList(page, /亭$/)).toEqual(['鰻亭']);
   }
@@ -124,12 +153,17 @@ test('a search is typed through a Japanese keyboard and carries over to the map'
   await expect(page.getByRole('searchbox')).toHaveValue('鰻');
 
   await button(page, 'Map').click();
-  await expect(page.getByRole('group', {name: 'Map of places'}).getByRole('button')).toHaveCount(1);
+  await expect(
+    page.getByRole('group', {name: 'Map of places'}).getByRole('button'),
+  ).toHaveCount(1);
   await button(page, '鰻亭').click();
   await expect(page.getByRole('heading', {name: '鰻亭'})).toBeVisible();
 });
 
-test('with no base map, the map has named pins and a scale, and a cluster comes apart', async ({page, town}) => {
+test('with no base map, the map has named pins and a scale, and a cluster comes apart', async ({
+  page,
+  town,
+}) => {
   await town.add('spots', {...shrine, name: '<b>Far</b>', lat: 35.1});
   await town.add('spots', {...shrine, name: 'Gate', lng: 138.002});
   await town.add('spots', shrine);
@@ -146,7 +180,10 @@ test('with no base map, the map has named pins and a scale, and a cluster comes 
 });
 
 for (const large of [false, true]) {
-  test(`the place screens are accessible${large ? ' at 320 pt with text at 200%' : ''}`, async ({page, sampleTown}) => {
+  test(`the place screens are accessible${large ? ' at 320 pt with text at 200%' : ''}`, async ({
+    page,
+    sampleTown,
+  }) => {
     if (large) {
       await enlargeText(page);
     }
@@ -163,15 +200,25 @@ for (const large of [false, true]) {
     await expectAccessible(page);
 
     await button(page, /^Picture 1 of/).click();
-    await expect(page.getByRole('dialog').getByRole('img').first()).toBeVisible();
+    await expect(
+      page.getByRole('dialog').getByRole('img').first(),
+    ).toBeVisible();
     await expectAccessible(page);
   });
 }
 
-test("Yaizu's spreadsheet shows its 186 places, and Call dials the shop", async ({page, town}) => {
+test("Yaizu's spreadsheet shows its 186 places, and Call dials the shop", async ({
+  page,
+  town,
+}) => {
   const folder = process.env.REAL_DATA_DIR;
   test.skip(!folder, 'REAL_DATA_DIR is not set');
-  town.run(['import', 'spots', `${folder}/places/yaizu_tourism.csv`, '--publish']);
+  town.run([
+    'import',
+    'spots',
+    `${folder}/places/yaizu_tourism.csv`,
+    '--publish',
+  ]);
   await openApp(page, town, 'search');
   await expect(shownText(page, /^186 places/)).toBeVisible();
 

@@ -1,13 +1,20 @@
 import * as fc from 'fast-check';
 import {boundsOf} from './bounds';
 import {metersBetween} from './distance';
-import {metersPerPoint, project, viewFitting, viewportOf, zoomSpanning} from './mapView';
+import {
+  metersPerPoint,
+  project,
+  viewFitting,
+  viewportOf,
+  zoomSpanning,
+} from './mapView';
 
 const size = {width: 390, height: 700};
 const padding = {top: 140, right: 20, bottom: 40, left: 60};
 
 test('a fitted view shows every point inside the padding', () => {
-  const degrees = (from: number) => fc.double({min: from, max: from + 0.5, noNaN: true});
+  const degrees = (from: number) =>
+    fc.double({min: from, max: from + 0.5, noNaN: true});
   const point = fc.record({lat: degrees(34), lng: degrees(138)});
   fc.assert(
     fc.property(fc.array(point, {minLength: 1}), points => {

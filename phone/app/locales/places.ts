@@ -13,7 +13,11 @@ export const places = bilingual({
     openNow: 'Open now',
     periods: {today: 'Today', weekend: 'This weekend'},
     soonest: 'Soonest first',
-    orders: {distance: 'nearest first', name: 'by name', soonest: 'soonest first'},
+    orders: {
+      distance: 'nearest first',
+      name: 'by name',
+      soonest: 'soonest first',
+    },
     count_one: '{{count}} place, {{order}}',
     count_other: '{{count}} places, {{order}}',
     eventCount_one: '{{count}} event, {{order}}',

@@ -32,7 +32,10 @@ export const spot = bilingual({
     courses: 'ここを通るコース',
     courseFacts: '{{km}} km・{{minutes}}分',
     coupons: 'クーポン',
-    stamp: {missing: 'ここでスタンプがもらえます', collected: 'スタンプ獲得済み'},
+    stamp: {
+      missing: 'ここでスタンプがもらえます',
+      collected: 'スタンプ獲得済み',
+    },
     picture: '写真 {{number}}/{{total}}',
     previous: '前の写真',
     next: '次の写真',

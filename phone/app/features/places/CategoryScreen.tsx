@@ -6,5 +6,9 @@ import {PlaceBrowser} from './PlaceBrowser';
 export function CategoryScreen({route}: ScreenProps<'Category'>) {
   // A link can name anything.
   const category = categories.find(known => known === route.params.category);
-  return category ? <PlaceBrowser key={category} entrance={category} /> : <GoneScreen />;
+  return category ? (
+    <PlaceBrowser key={category} entrance={category} />
+  ) : (
+    <GoneScreen />
+  );
 }

@@ -16,25 +16,54 @@ type Props = {
 export function FilterChips({wish, onChange, onMap, withCategories}: Props) {
   const {t} = useTranslation();
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.strip}>
       {wish.category === 'event' ? (
         <>
           {eventPeriods.map(period => (
-            <Chip key={period} label={t(`places.periods.${period}`)} selected={wish.period === period} onPress={() => onChange({period: wish.period === period ? null : period})} floating={onMap} />
+            <Chip
+              key={period}
+              label={t(`places.periods.${period}`)}
+              selected={wish.period === period}
+              onPress={() =>
+                onChange({period: wish.period === period ? null : period})
+              }
+              floating={onMap}
+            />
           ))}
-          {!onMap && <Chip label={t('places.soonest')} selected={wish.soonestFirst} onPress={() => onChange({soonestFirst: !wish.soonestFirst})} />}
+          {!onMap && (
+            <Chip
+              label={t('places.soonest')}
+              selected={wish.soonestFirst}
+              onPress={() => onChange({soonestFirst: !wish.soonestFirst})}
+            />
+          )}
         </>
       ) : (
-        <Chip label={t('places.openNow')} icon="time-outline" selected={wish.openNow} onPress={() => onChange({openNow: !wish.openNow})} floating={onMap} />
+        <Chip
+          label={t('places.openNow')}
+          icon="time-outline"
+          selected={wish.openNow}
+          onPress={() => onChange({openNow: !wish.openNow})}
+          floating={onMap}
+        />
       )}
       {withCategories && (
-        <View role="radiogroup" aria-label={t('places.category')} style={styles.categories}>
+        <View
+          role="radiogroup"
+          aria-label={t('places.category')}
+          style={styles.categories}>
           <View style={styles.rule} />
           {[null, ...categories].map(category => (
             <Chip
               key={category ?? 'all'}
               role="radio"
-              label={t(category ? `common.categories.${category}` : 'places.all')}
+              label={t(
+                category ? `common.categories.${category}` : 'places.all',
+              )}
               icon={category ? categoryLooks[category].icon : undefined}
               selected={wish.category === category}
               onPress={() => onChange({category})}

@@ -28,7 +28,14 @@ export function MapNotes({wish, found, mapped, unknownHours}: Props) {
 }
 
 const styles = StyleSheet.create({
-  corner: {position: 'absolute', right: 80, bottom: 40, left: space.l, alignItems: 'flex-start', pointerEvents: 'none'},
+  corner: {
+    position: 'absolute',
+    right: 80,
+    bottom: 40,
+    left: space.l,
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
   notes: {
     ...shadows.card,
     maxWidth: '100%',

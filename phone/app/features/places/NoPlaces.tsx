@@ -11,16 +11,38 @@ export function useNoPlacesTitle(wish: Wish) {
   return t(wish.category === 'event' ? 'places.noEvents' : 'places.none');
 }
 
-export function NoPlaces({wish, onWish}: {wish: Wish; onWish: (wish: Wish) => void}) {
+export function NoPlaces({
+  wish,
+  onWish,
+}: {
+  wish: Wish;
+  onWish: (wish: Wish) => void;
+}) {
   const {t} = useTranslation();
   const title = useNoPlacesTitle(wish);
   const {category, query} = wish;
   if (!isNarrowed(wish)) {
-    return <EmptyState icon={category ? categoryLooks[category].icon : 'location'} title={title} hint={t('places.noneHint')} />;
+    return (
+      <EmptyState
+        icon={category ? categoryLooks[category].icon : 'location'}
+        title={title}
+        hint={t('places.noneHint')}
+      />
+    );
   }
   const action =
     category && query.trim()
-      ? {label: t('places.searchWholeTown'), onPress: () => onWish({...wishFor(null), query})}
+      ? {
+          label: t('places.searchWholeTown'),
+          onPress: () => onWish({...wishFor(null), query}),
+        }
       : {label: t('places.showAll'), onPress: () => onWish(wishFor(category))};
-  return <EmptyState icon="search" title={title} hint={t('places.noMatchHint')} action={action} />;
+  return (
+    <EmptyState
+      icon="search"
+      title={title}
+      hint={t('places.noMatchHint')}
+      action={action}
+    />
+  );
 }

@@ -15,10 +15,16 @@ import {usePlaces, wishFor, type Wish} from './usePlaces';
 import {ViewToggle} from './ViewToggle';
 
 /** One search and one set of filters, over a list or a map. */
-export function PlaceBrowser({entrance}: {entrance: Category | 'search' | 'map'}) {
+export function PlaceBrowser({
+  entrance,
+}: {
+  entrance: Category | 'search' | 'map';
+}) {
   const {t} = useTranslation();
   const isWholeTown = entrance === 'search' || entrance === 'map';
-  const [wish, setWish] = useState(() => wishFor(isWholeTown ? null : entrance));
+  const [wish, setWish] = useState(() =>
+    wishFor(isWholeTown ? null : entrance),
+  );
   const [wantsMap, setWantsMap] = useState(entrance === 'map');
   const mapTrouble = useMapTrouble();
   const onMap = wantsMap && !mapTrouble;
@@ -28,35 +34,56 @@ export function PlaceBrowser({entrance}: {entrance: Category | 'search' | 'map'}
   const shownWish = useDeferredValue(wish);
   const places = usePlaces(shownWish);
 
-  const change = useCallback((changes: Partial<Wish>) => setWish(before => ({...before, ...changes})), []);
+  const change = useCallback(
+    (changes: Partial<Wish>) => setWish(before => ({...before, ...changes})),
+    [],
+  );
   const category = wish.category && t(`common.categories.${wish.category}`);
   const titles = {search: t('places.search'), map: t('common.tabs.Map')};
 
   return (
     <ContentScreen
-      title={isWholeTown ? titles[entrance] : (category ?? t('places.allPlaces'))}
+      title={
+        isWholeTown ? titles[entrance] : (category ?? t('places.allPlaces'))
+      }
       actions={<ViewToggle onMap={wantsMap} onChange={setWantsMap} />}>
-<View style={styles.fill}>
-      <View style={[styles.passThrough, onMap && styles.overMap]}>
-        <View style={[columnStyle, styles.passThrough]}>
-          <View style={styles.search}>
-            <SearchField
-              label={category ? t('places.searchIn', {category}) : t('places.searchTown')}
-              value={wish.query}
-              onChange={query => change({query})}
-              autoFocus={entrance === 'search'}
-              floating={onMap}
+      <View style={styles.fill}>
+        <View style={[styles.passThrough, onMap && styles.overMap]}>
+          <View style={[columnStyle, styles.passThrough]}>
+            <View style={styles.search}>
+              <SearchField
+                label={
+                  category
+                    ? t('places.searchIn', {category})
+                    : t('places.searchTown')
+                }
+                value={wish.query}
+                onChange={query => change({query})}
+                autoFocus={entrance === 'search'}
+                floating={onMap}
+              />
+            </View>
+            <FilterChips
+              wish={wish}
+              onChange={change}
+              onMap={onMap}
+              withCategories={
+                isWholeTown || wantsMap || wish.category !== entrance
+              }
             />
           </View>
-          <FilterChips wish={wish} onChange={change} onMap={onMap} withCategories={isWholeTown || wantsMap || wish.category !== entrance} />
         </View>
+        {onMap ? (
+          <PlaceMap places={places} wish={shownWish} />
+        ) : (
+          <PlaceList
+            places={places}
+            wish={shownWish}
+            onWish={setWish}
+            mapTrouble={wantsMap ? mapTrouble : null}
+          />
+        )}
       </View>
-      {onMap ? (
-        <PlaceMap places={places} wish={shownWish} />
-      ) : (
-        <PlaceList places={places} wish={shownWish} onWish={setWish} mapTrouble={wantsMap ? mapTrouble : null} />
-      )}
-</View>
     </ContentScreen>
   );
 }

@@ -7,8 +7,11 @@ import {allow, system} from '../../testing/fakePermissions';
 import {renderApp} from '../../testing/renderApp';
 import {aSpot} from '../../testing/sampleItems';
 
-const eatery = (name: string, fields = {}) => aSpot({id: name, name, category: 'eating', ...fields});
-const daily = (opens: number, closes: number) => ({days: Array(7).fill([{opens: opens * 60, closes: closes * 60}])});
+const eatery = (name: string, fields = {}) =>
+  aSpot({id: name, name, category: 'eating', ...fields});
+const daily = (opens: number, closes: number) => ({
+  days: Array(7).fill([{opens: opens * 60, closes: closes * 60}]),
+});
 const eateries = [
   eatery('Shop Crab', {lat: 35.00899, schedule: daily(11, 17)}),
   eatery('Shop Bream', {lat: 35.001, schedule: daily(18, 27)}),
@@ -30,7 +33,11 @@ function standAt(point) {
   return act(async () => gps.emit(point, {time: fixTime}));
 }
 
-async function openList(category: string, spots, now = '2030-04-03T12:00:00+09:00') {
+async function openList(
+  category: string,
+  spots,
+  now = '2030-04-03T12:00:00+09:00',
+) {
   const app = await renderApp(`category/${category}`, {content: {spots}});
   await screen.findByRole('searchbox');
   await act(async () => void app.store.dispatch(clockTicked(Date.parse(now))));
@@ -76,7 +83,9 @@ test('a search ranks names first, and offers the whole town when it finds nothin
   expect(listed()).toEqual(['Crab', 'Anago']);
 
   await fireEvent.changeText(screen.getByRole('searchbox'), 'shrine');
-  await fireEvent.press(screen.getByRole('button', {name: 'Search the whole town'}));
+  await fireEvent.press(
+    screen.getByRole('button', {name: 'Search the whole town'}),
+  );
   expect(listed()).toEqual(['Shrine']);
 });
 
@@ -86,9 +95,14 @@ test('"Open now" follows the clock and says how many hours are unknown', async (
   expect(screen.getByText('Closed, opens 18:00')).toBeOnTheScreen();
   await fireEvent.press(screen.getByRole('checkbox', {name: 'Open now'}));
   expect(listed()).toEqual(['Crab']);
-  expect(screen.getByText('Not shown: 1 place with unknown hours')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Not shown: 1 place with unknown hours'),
+  ).toBeOnTheScreen();
 
-  await act(async () => void store.dispatch(clockTicked(Date.parse('2030-04-03T20:00:00+09:00'))));
+  await act(
+    async () =>
+      void store.dispatch(clockTicked(Date.parse('2030-04-03T20:00:00+09:00'))),
+  );
   expect(listed()).toEqual(['Bream']);
   expect(screen.getByText('Open until 03:00')).toBeOnTheScreen();
   await fireEvent.press(screen.getByRole('checkbox', {name: 'Open now'}));
@@ -97,8 +111,16 @@ test('"Open now" follows the clock and says how many hours are unknown', async (
 
 test('events show their dates, sort by them, filter by them and leave when over', async () => {
   const event = (name: string, day: string) =>
-    eatery(name, {category: 'event', eventStart: `2030-04-${day}T10:00:00+09:00`, eventEnd: `2030-04-${day}T16:00:00+09:00`});
-  await openList('event', [event('Shop Auction', '06'), event('Shop Market', '03'), event('Shop Past', '02')]);
+    eatery(name, {
+      category: 'event',
+      eventStart: `2030-04-${day}T10:00:00+09:00`,
+      eventEnd: `2030-04-${day}T16:00:00+09:00`,
+    });
+  await openList('event', [
+    event('Shop Auction', '06'),
+    event('Shop Market', '03'),
+    event('Shop Past', '02'),
+  ]);
   expect(listed()).toEqual(['Auction', 'Market']);
   expect(screen.getByText('Sat, Apr 6 10:00 – 16:00')).toBeOnTheScreen();
 
@@ -116,7 +138,8 @@ test('5,000 spots mount a few rows, and a fix redraws only their distances', asy
   await renderApp('search', {content: {spots: seededSpots(5000)}});
   await screen.findByRole('searchbox');
   await standAt(townCenter);
-  const distances = () => screen.getAllByText(/^\d+ m$/).map(text => text.props.children);
+  const distances = () =>
+    screen.getAllByText(/^\d+ m$/).map(text => text.props.children);
   const before = distances();
   expect(before.length).toBeLessThan(30);
   expect(drawn).toHaveBeenCalled();
@@ -129,5 +152,7 @@ test('5,000 spots mount a few rows, and a fix redraws only their distances', asy
 
 test('a link to an unknown category says so', async () => {
   await renderApp('category/toString');
-  expect(await screen.findByText('This information is no longer available')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This information is no longer available'),
+  ).toBeOnTheScreen();
 });

@@ -30,7 +30,12 @@ type Props = {
 const KEEP_OFFSET = {disabled: true};
 const idOf = (spot: Spot) => spot.id;
 
-export const PlaceList = memo(function List({places, wish, onWish, mapTrouble}: Props) {
+export const PlaceList = memo(function List({
+  places,
+  wish,
+  onWish,
+  mapTrouble,
+}: Props) {
   const {navigate} = useNavigation();
   const language = useLanguage();
   const {refreshing, onRefresh} = useRefresh();
@@ -40,17 +45,25 @@ export const PlaceList = memo(function List({places, wish, onWish, mapTrouble}: 
   const spots = useMemo(
     () =>
       places.ranks.flatMap(rank => {
-        const sorted = origin ? sortByDistance(rank, origin) : sortByName(rank, language);
+        const sorted = origin
+          ? sortByDistance(rank, origin)
+          : sortByName(rank, language);
         return bySoonest ? sortBySoonest(sorted, Date.now()) : sorted;
       }),
     [places, origin, language, bySoonest],
   );
 
   const list = useRef<FlashListRef<Spot>>(null);
-  useEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [wish]);
+  useEffect(
+    () => list.current?.scrollToOffset({offset: 0, animated: false}),
+    [wish],
+  );
 
   const open = useCallback((id: string) => navigate('Spot', {id}), [navigate]);
-  const renderRow = useCallback(({item}: {item: Spot}) => <PlaceRow spot={item} onOpen={open} />, [open]);
+  const renderRow = useCallback(
+    ({item}: {item: Spot}) => <PlaceRow spot={item} onOpen={open} />,
+    [open],
+  );
 
   return (
     <FlashList

@@ -15,7 +15,11 @@ const spots = [
   aSpot({id: 'sushi', name: 'Sushi Bar', category: 'eating', lat: 35.01}),
 ];
 
-const pinLabels = () => screen.queryAllByTestId('marker').map(pin => pin.props.accessibilityLabel).sort();
+const pinLabels = () =>
+  screen
+    .queryAllByTestId('marker')
+    .map(pin => pin.props.accessibilityLabel)
+    .sort();
 
 async function openMap(content = {spots}) {
   await renderApp('map', {content});
@@ -24,7 +28,9 @@ async function openMap(content = {spots}) {
 
 function pressPin(label: string) {
   const id = screen.getByLabelText(label).props.identifier;
-  return fireEvent(screen.getByTestId('google-map'), 'markerPress', {nativeEvent: {id}});
+  return fireEvent(screen.getByTestId('google-map'), 'markerPress', {
+    nativeEvent: {id},
+  });
 }
 
 afterEach(() => {
@@ -37,14 +43,18 @@ test('chips switch the pins, and a pin opens its place', async () => {
   await fireEvent.press(screen.getByRole('radio', {name: 'Eating'}));
   expect(pinLabels()).toEqual(['Sushi Bar']);
   await pressPin('Sushi Bar');
-  expect(await screen.findByRole('heading', {name: 'Sushi Bar'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', {name: 'Sushi Bar'}),
+  ).toBeOnTheScreen();
 });
 
 test('places that share a point are listed in a sheet', async () => {
   await openMap();
   await pressPin('2 places');
   await fireEvent.press(screen.getByText('Temple Scroll'));
-  expect(await screen.findByRole('heading', {name: 'Temple Scroll'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', {name: 'Temple Scroll'}),
+  ).toBeOnTheScreen();
 });
 
 test("the list's search carries over to the map, and back", async () => {
@@ -78,7 +88,9 @@ test('with location denied, the locate button says why', async () => {
 test('offline, a message and the list stand in until the network is back', async () => {
   await openMap();
   await act(async () => setNetwork('none'));
-  expect(screen.getByText('The map is not available offline')).toBeOnTheScreen();
+  expect(
+    screen.getByText('The map is not available offline'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Sushi Bar')).toBeOnTheScreen();
   await act(async () => setNetwork('wifi'));
   expect(pinLabels()).toHaveLength(3);
@@ -88,7 +100,9 @@ test('without a key no Google map is mounted', async () => {
   settings.hasMapsKey = false;
   await openMap();
   expect(screen.queryByTestId('google-map')).toBeNull();
-  expect(screen.getByText(/The map is not available in this version/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/The map is not available in this version/),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Sushi Bar')).toBeOnTheScreen();
 });
 
@@ -99,6 +113,8 @@ test('5,000 spots mount a bounded number of pins, and a fix redraws one', async 
 
   jest.mocked(Marker).mockClear();
   await act(async () => gps.emit(townCenter));
-  const redrawn = jest.mocked(Marker).mock.calls.filter(([pin]) => pin.tracksViewChanges);
+  const redrawn = jest
+    .mocked(Marker)
+    .mock.calls.filter(([pin]) => pin.tracksViewChanges);
   expect(redrawn.map(([pin]) => pin.identifier)).toEqual(['user']);
 });

@@ -22,7 +22,8 @@ import type {Wish} from './usePlaces';
 /** Clear of the search field and the chips, and of the notes and the locate button. */
 const PADDING = {top: 140, bottom: 100, left: 44, right: 44};
 
-const idOf = (item: MapItem) => ('spot' in item ? item.spot.id : `cluster ${item.id}`);
+const idOf = (item: MapItem) =>
+  'spot' in item ? item.spot.id : `cluster ${item.id}`;
 
 type Props = {places: FilteredPlaces; wish: Wish};
 
@@ -37,23 +38,37 @@ export const PlaceMap = memo(function MapOfPlaces({places, wish}: Props) {
   const spots = useMemo(() => places.ranks.flat(), [places]);
   const mapped = useMemo(() => spots.filter(hasPosition), [spots]);
   const clusters = useMemo(() => clusterSpots(mapped), [mapped]);
-  const items = useMemo(() => (viewport ? clusters.visibleIn(viewport) : []), [clusters, viewport]);
+  const items = useMemo(
+    () => (viewport ? clusters.visibleIn(viewport) : []),
+    [clusters, viewport],
+  );
   const pins = useMemo(() => {
     const pinOf = (item: MapItem): MapPin =>
       'spot' in item
         ? spotPin(item.spot, item.at, language)
-        : {id: idOf(item), at: item.at, look: {kind: 'count', count: item.count}, label: t('places.cluster', {count: item.count})};
+        : {
+            id: idOf(item),
+            at: item.at,
+            look: {kind: 'count', count: item.count},
+            label: t('places.cluster', {count: item.count}),
+          };
     return withoutCrowdedCaptions(items.map(pinOf), viewport?.zoom ?? 0);
   }, [items, language, t, viewport]);
 
   // A new wish brings its results into view. A sync or the clock leaves the map where it is.
-  const fitResults = (turn: number) => ({wish, camera: {fit: cornersOf(mapped), padding: PADDING, turn}});
-  const [aim, setAim] = useState<{wish: Wish; camera: Camera}>(() => fitResults(0));
+  const fitResults = (turn: number) => ({
+    wish,
+    camera: {fit: cornersOf(mapped), padding: PADDING, turn},
+  });
+  const [aim, setAim] = useState<{wish: Wish; camera: Camera}>(() =>
+    fitResults(0),
+  );
   const nextTurn = (aim.camera.turn ?? 0) + 1;
   if (aim.wish !== wish) {
     setAim(fitResults(nextTurn));
   }
-  const moveTo = (camera: Camera) => setAim({wish, camera: {...camera, turn: nextTurn}});
+  const moveTo = (camera: Camera) =>
+    setAim({wish, camera: {...camera, turn: nextTurn}});
 
   function openSpot(id: string) {
     setSharingAPoint(null);
@@ -67,7 +82,9 @@ export const PlaceMap = memo(function MapOfPlaces({places, wish}: Props) {
       return item && openSpot(id);
     }
     const inside = clusters.open(item);
-    return 'spots' in inside ? setSharingAPoint(inside.spots) : moveTo({center: item.at, zoom: inside.zoom});
+    return 'spots' in inside
+      ? setSharingAPoint(inside.spots)
+      : moveTo({center: item.at, zoom: inside.zoom});
   }
 
   return (
@@ -81,10 +98,25 @@ export const PlaceMap = memo(function MapOfPlaces({places, wish}: Props) {
         onPinPress={pressPin}
         onMapPress={Keyboard.dismiss}
         style={styles.map}>
-        <MapNotes wish={wish} found={spots.length} mapped={mapped.length} unknownHours={places.unknownHours} />
-        <Locator onFound={center => moveTo({center, zoom: Math.max(16, viewport?.zoom ?? 0)})} />
+        <MapNotes
+          wish={wish}
+          found={spots.length}
+          mapped={mapped.length}
+          unknownHours={places.unknownHours}
+        />
+        <Locator
+          onFound={center =>
+            moveTo({center, zoom: Math.max(16, viewport?.zoom ?? 0)})
+          }
+        />
       </TownMap>
-      {sharingAPoint && <SharedPointSheet spots={sharingAPoint} onOpen={openSpot} onClose={() => setSharingAPoint(null)} />}
+      {sharingAPoint && (
+        <SharedPointSheet
+          spots={sharingAPoint}
+          onOpen={openSpot}
+          onClose={() => setSharingAPoint(null)}
+        />
+      )}
     </>
   );
 });

@@ -23,7 +23,8 @@ export const PlaceRow = memo(function Row({spot, onOpen}: Props) {
   const language = useLanguage();
   const dates = useEventDates(spot);
   const stamp = useAppSelector(state => selectSpotStamp(state, spot.id));
-  const teaser = textIn(language, spot, 'summary') || textIn(language, spot, 'address');
+  const teaser =
+    textIn(language, spot, 'summary') || textIn(language, spot, 'address');
   return (
     <View style={[columnStyle, styles.row]}>
       <SpotCard spot={spot} onPress={() => onOpen(spot.id)}>
@@ -40,7 +41,13 @@ export const PlaceRow = memo(function Row({spot, onOpen}: Props) {
         <View style={styles.facts}>
           <SpotDistance spot={spot} />
           {spot.schedule && <OpenPill spot={spot} />}
-          {stamp && <Pill tone="accent" icon={stamp === 'collected' ? 'checkmark' : 'ribbon'} label={t(`places.stamp.${stamp}`)} />}
+          {stamp && (
+            <Pill
+              tone="accent"
+              icon={stamp === 'collected' ? 'checkmark' : 'ribbon'}
+              label={t(`places.stamp.${stamp}`)}
+            />
+          )}
         </View>
       </SpotCard>
     </View>
@@ -49,5 +56,12 @@ export const PlaceRow = memo(function Row({spot, onOpen}: Props) {
 
 const styles = StyleSheet.create({
   row: {paddingHorizontal: space.l, paddingVertical: space.xs},
-  facts: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s, rowGap: space.xs, paddingTop: 2},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+    rowGap: space.xs,
+    paddingTop: 2,
+  },
 });

@@ -16,19 +16,39 @@ type Props = {
 };
 
 /** The button's room is always kept, so that its arrival moves no row. */
-export function ResultLine({count, ofEvents, order, unknownHours, onSortFromHere}: Props) {
+export function ResultLine({
+  count,
+  ofEvents,
+  order,
+  unknownHours,
+  onSortFromHere,
+}: Props) {
   const {t} = useTranslation();
   const hasRoomForLabel = useTextScale() < 1.2;
   return (
     <View role="status">
       {count > 0 && (
         <View style={styles.line}>
-          <AppText variant="detail" color="hint" bold style={[styles.count, !hasRoomForLabel && styles.besideIcon]}>
-            {t(ofEvents ? 'places.eventCount' : 'places.count', {count, order: t(`places.orders.${order}`)})}
+          <AppText
+            variant="detail"
+            color="hint"
+            bold
+            style={[styles.count, !hasRoomForLabel && styles.besideIcon]}>
+            {t(ofEvents ? 'places.eventCount' : 'places.count', {
+              count,
+              order: t(`places.orders.${order}`),
+            })}
           </AppText>
           {onSortFromHere && (
-            <Touchable aria-label={t('places.sortFromHere')} onPress={onSortFromHere} style={[styles.sort, !hasRoomForLabel && styles.inCorner]}>
-              <Icon name="swap-vertical" size={hasRoomForLabel ? 16 : 24} color={colors.link} />
+            <Touchable
+              aria-label={t('places.sortFromHere')}
+              onPress={onSortFromHere}
+              style={[styles.sort, !hasRoomForLabel && styles.inCorner]}>
+              <Icon
+                name="swap-vertical"
+                size={hasRoomForLabel ? 16 : 24}
+                color={colors.link}
+              />
               {hasRoomForLabel && (
                 <AppText variant="detail" color="link" bold>
                   {t('places.sortFromHere')}
@@ -51,7 +71,12 @@ const styles = StyleSheet.create({
   line: {minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center'},
   count: {flex: 1},
   besideIcon: {marginRight: TOUCH_TARGET},
-  sort: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs},
+  sort: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
   inCorner: {position: 'absolute', right: 0},
   note: {paddingBottom: space.xs},
 });

@@ -15,9 +15,17 @@ export function SharedPointSheet({spots, onOpen, onClose}: Props) {
   const language = useLanguage();
   const sorted = useMemo(() => sortByName(spots, language), [spots, language]);
   return (
-    <Sheet title={t('places.sharedPoint', {count: spots.length})} onClose={onClose} scroll={false}>
+    <Sheet
+      title={t('places.sharedPoint', {count: spots.length})}
+      onClose={onClose}
+      scroll={false}>
       {/* Unlike FlashList, it takes its height from its rows, as a sheet needs. */}
-      <FlatList data={sorted} renderItem={({item}) => <PlaceRow spot={item} onOpen={onOpen} />} windowSize={5} contentContainerStyle={styles.rows} />
+      <FlatList
+        data={sorted}
+        renderItem={({item}) => <PlaceRow spot={item} onOpen={onOpen} />}
+        windowSize={5}
+        contentContainerStyle={styles.rows}
+      />
     </Sheet>
   );
 }

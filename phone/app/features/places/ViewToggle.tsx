@@ -6,12 +6,21 @@ import {AppText} from '../../ui/AppText';
 import {Icon} from '../../ui/Icon';
 import {Touchable} from '../../ui/Touchable';
 
-export function ViewToggle({onMap, onChange}: {onMap: boolean; onChange: (onMap: boolean) => void}) {
+export function ViewToggle({
+  onMap,
+  onChange,
+}: {
+  onMap: boolean;
+  onChange: (onMap: boolean) => void;
+}) {
   const {t} = useTranslation();
   const hasRoomForLabel = useTextScale() < 1.5;
   const label = t(onMap ? 'places.showList' : 'places.showMap');
   return (
-    <Touchable aria-label={label} onPress={() => onChange(!onMap)} style={styles.toggle}>
+    <Touchable
+      aria-label={label}
+      onPress={() => onChange(!onMap)}
+      style={styles.toggle}>
       <Icon name={onMap ? 'list' : 'map-outline'} color={colors.accentText} />
       {hasRoomForLabel && (
         <AppText variant="detail" color="accentText" bold>
@@ -23,5 +32,10 @@ export function ViewToggle({onMap, onChange}: {onMap: boolean; onChange: (onMap:
 }
 
 const styles = StyleSheet.create({
-  toggle: {flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.m},
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.m,
+  },
 });

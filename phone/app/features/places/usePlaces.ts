@@ -1,7 +1,15 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {filterPlaces, type FilteredPlaces, type PlaceFilter} from '@town-guide/core/places/filter';
+import {
+  filterPlaces,
+  type FilteredPlaces,
+  type PlaceFilter,
+} from '@town-guide/core/places/filter';
 import type {Spot} from '@town-guide/core/schemas/spot';
-import {indexSpots, searchSpots, type SpotIndex} from '@town-guide/core/search/spotSearch';
+import {
+  indexSpots,
+  searchSpots,
+  type SpotIndex,
+} from '@town-guide/core/search/spotSearch';
 import {useMemo} from 'react';
 import {selectItems, selectTown} from '../../state/content/selectors';
 import {useAppSelector} from '../../state/hooks';
@@ -10,7 +18,13 @@ import type {RootState} from '../../state/slices';
 /** What the visitor has asked for. The list and the map share it. */
 export type Wish = PlaceFilter & {query: string; soonestFirst: boolean};
 
-export const wishFor = (category: Wish['category']): Wish => ({category, query: '', openNow: false, period: null, soonestFirst: false});
+export const wishFor = (category: Wish['category']): Wish => ({
+  category,
+  query: '',
+  openNow: false,
+  period: null,
+  soonestFirst: false,
+});
 
 /** Built at the first search of each version of the town. */
 const indexes = new WeakMap<Spot[], SpotIndex>();
@@ -30,14 +44,22 @@ const samePlaces = (a: FilteredPlaces, b: FilteredPlaces) =>
     a.ranks.length === b.ranks.length &&
     a.ranks.every((rank, position) => sameSpots(rank, b.ranks[position])));
 
-const sameSpots = (a: Spot[], b?: Spot[]) => a.length === b?.length && a.every((spot, position) => spot === b[position]);
+const sameSpots = (a: Spot[], b?: Spot[]) =>
+  a.length === b?.length && a.every((spot, position) => spot === b[position]);
 
 /** The places that fit a wish. The result keeps its identity as the clock ticks, until they change. */
 export function usePlaces(wish: Wish) {
   const select = useMemo(() => {
-    const selectFound = createSelector([(state: RootState) => selectItems(state, 'spots')], spots => search(spots, wish.query));
+    const selectFound = createSelector(
+      [(state: RootState) => selectItems(state, 'spots')],
+      spots => search(spots, wish.query),
+    );
     return createSelector(
-      [selectFound, (state: RootState) => state.app.now, (state: RootState) => selectTown(state).timeZone],
+      [
+        selectFound,
+        (state: RootState) => state.app.now,
+        (state: RootState) => selectTown(state).timeZone,
+      ],
       (found, now, timeZone) => filterPlaces(found, wish, now, timeZone),
     );
   }, [wish]);

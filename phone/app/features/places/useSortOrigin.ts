@@ -16,21 +16,34 @@ type Held = {question: unknown; origin: Point | null; touched: boolean};
  */
 export function useSortOrigin(question: unknown) {
   const store = useStore<RootState>();
-  const fromHere = (): Held => ({question, origin: selectPosition(store.getState()), touched: false});
+  const fromHere = (): Held => ({
+    question,
+    origin: selectPosition(store.getState()),
+    touched: false,
+  });
   const [held, setHeld] = useState(fromHere);
   const located = useAppSelector(state => selectPosition(state) !== null);
   const stale = useAppSelector(state => {
     const position = selectPosition(state);
-    return position !== null && (!held.origin || metersBetween(held.origin, position) > STALE_AFTER_M);
+    return (
+      position !== null &&
+      (!held.origin || metersBetween(held.origin, position) > STALE_AFTER_M)
+    );
   });
 
-  if (held.question !== question || (located && !held.origin && !held.touched)) {
+  if (
+    held.question !== question ||
+    (located && !held.origin && !held.touched)
+  ) {
     setHeld(fromHere());
   }
   return {
     origin: located ? held.origin : null,
     stale,
     sortFromHere: () => setHeld(fromHere()),
-    touch: () => setHeld(now => (now.origin || now.touched ? now : {...now, touched: true})),
+    touch: () =>
+      setHeld(now =>
+        now.origin || now.touched ? now : {...now, touched: true},
+      ),
   };
 }

@@ -22,12 +22,25 @@ export function ActionBar({phone, destination}: Props) {
   return (
     <View style={styles.bar}>
       {phone && (
-        <Button label={t('handoff.call')} icon={roomy ? 'call' : undefined} onPress={async () => setShowsNumber(!(await dial(phone)))} style={style} />
+        <Button
+          label={t('handoff.call')}
+          icon={roomy ? 'call' : undefined}
+          onPress={async () => setShowsNumber(!(await dial(phone)))}
+          style={style}
+        />
       )}
       {destination && (
-        <Button label={t('handoff.directions')} icon={roomy ? 'navigate' : undefined} look={phone ? 'plain' : 'main'} onPress={() => directions(destination)} style={style} />
+        <Button
+          label={t('handoff.directions')}
+          icon={roomy ? 'navigate' : undefined}
+          look={phone ? 'plain' : 'main'}
+          onPress={() => directions(destination)}
+          style={style}
+        />
       )}
-      {phone && showsNumber && <NumberSheet phone={phone} onClose={() => setShowsNumber(false)} />}
+      {phone && showsNumber && (
+        <NumberSheet phone={phone} onClose={() => setShowsNumber(false)} />
+      )}
     </View>
   );
 }
@@ -43,7 +56,11 @@ function NumberSheet({phone, onClose}: {phone: string; onClose: () => void}) {
       <AppText variant="detail" center>
         {t('handoff.cannotDial')}
       </AppText>
-      <Button label={t('handoff.copyNumber')} icon="copy-outline" onPress={() => copy(phone).then(onClose)} />
+      <Button
+        label={t('handoff.copyNumber')}
+        icon="copy-outline"
+        onPress={() => copy(phone).then(onClose)}
+      />
     </Sheet>
   );
 }

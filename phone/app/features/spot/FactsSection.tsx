@@ -21,14 +21,25 @@ export function FactsSection({spot}: {spot: Spot}) {
   const hours = textIn(language, spot, 'hours');
   const address = textIn(language, spot, 'address');
   const {phone, webUrl} = spot;
-  const copyButton = (text: string, label: string) => <IconButton icon="copy-outline" color={colors.hint} label={label} onPress={() => copy(text)} />;
+  const copyButton = (text: string, label: string) => (
+    <IconButton
+      icon="copy-outline"
+      color={colors.hint}
+      label={label}
+      onPress={() => copy(text)}
+    />
+  );
   if (!(dates || hours || address || phone || webUrl)) {
     return null;
   }
   return (
     <RowGroup>
-      {dates && <Fact icon="calendar-outline" label={t('spot.dates')} value={dates} />}
-      {hours && <Fact icon="time-outline" label={t('spot.hours')} value={hours} />}
+      {dates && (
+        <Fact icon="calendar-outline" label={t('spot.dates')} value={dates} />
+      )}
+      {hours && (
+        <Fact icon="time-outline" label={t('spot.hours')} value={hours} />
+      )}
       {address && (
         <Fact icon="location-outline" label={t('spot.address')} value={address}>
           {copyButton(address, t('spot.copyAddress'))}
@@ -41,14 +52,25 @@ export function FactsSection({spot}: {spot: Spot}) {
       )}
       {webUrl && (
         <Touchable role="link" onPress={() => openLink(webUrl)}>
-          <Fact icon="globe-outline" label={t('spot.website')} value={webUrl.replace(/^https?:\/\/(www\.)?|\/$/gi, '')} isLink />
+          <Fact
+            icon="globe-outline"
+            label={t('spot.website')}
+            value={webUrl.replace(/^https?:\/\/(www\.)?|\/$/gi, '')}
+            isLink
+          />
         </Touchable>
       )}
     </RowGroup>
   );
 }
 
-type FactProps = {icon: IconName; label: string; value: string; isLink?: boolean; children?: ReactNode};
+type FactProps = {
+  icon: IconName;
+  label: string;
+  value: string;
+  isLink?: boolean;
+  children?: ReactNode;
+};
 
 function Fact({icon, label, value, isLink, children}: FactProps) {
   return (
@@ -56,7 +78,10 @@ function Fact({icon, label, value, isLink, children}: FactProps) {
       <Icon name={icon} size={20} color={colors.accentText} />
       <View style={styles.words}>
         <AppText variant="caption">{label}</AppText>
-        <AppText color={isLink ? 'link' : 'title'} selectable={!isLink} numberOfLines={isLink ? 1 : undefined}>
+        <AppText
+          color={isLink ? 'link' : 'title'}
+          selectable={!isLink}
+          numberOfLines={isLink ? 1 : undefined}>
           {value}
         </AppText>
       </View>
@@ -66,7 +91,12 @@ function Fact({icon, label, value, isLink, children}: FactProps) {
 }
 
 const styles = StyleSheet.create({
-  fact: {flexDirection: 'row', alignItems: 'center', gap: space.m, paddingVertical: space.m},
+  fact: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: space.m,
+  },
   words: {flex: 1},
   action: {marginHorizontal: -space.s},
 });

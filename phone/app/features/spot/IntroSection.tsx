@@ -20,13 +20,19 @@ export function IntroSection({spot}: {spot: Spot}) {
   const summary = textIn(language, spot, 'summary');
   const body = textIn(language, spot, 'body');
   // Under an English name goes the one on the signs; under a Japanese one, how to say it.
-  const otherName = language === 'en' ? (spokenNameOf(spot, language) ?? spot.name) : spot.reading;
+  const otherName =
+    language === 'en'
+      ? (spokenNameOf(spot, language) ?? spot.name)
+      : spot.reading;
   // An imported summary is the start of the description.
   const repeatsBody = squeezed(body).startsWith(squeezed(summary));
   return (
     <Panel>
       <View>
-        <AppText variant="caption" bold style={{color: categoryLooks[spot.category].ink}}>
+        <AppText
+          variant="caption"
+          bold
+          style={{color: categoryLooks[spot.category].ink}}>
           {t(`common.categories.${spot.category}`)}
         </AppText>
         <AppText variant="title" selectable>
@@ -52,5 +58,11 @@ export function IntroSection({spot}: {spot: Spot}) {
 const squeezed = (text: string) => text.replace(/\s|…$/g, '');
 
 const styles = StyleSheet.create({
-  facts: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s, paddingTop: space.xs},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.s,
+    paddingTop: space.xs,
+  },
 });

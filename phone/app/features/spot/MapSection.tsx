@@ -31,8 +31,17 @@ export function MapSection({spot}: Props) {
         <MapBanner trouble={trouble} />
       ) : (
         <View>
-          <TownMap still label={t('spot.mapOf', {name})} camera={{center: spot}} pins={[spotPin(spot, spot, language)]} style={styles.small} />
-          <Touchable aria-label={t('spot.enlargeMap')} onPress={() => setEnlarged(true)} style={StyleSheet.absoluteFill}>
+          <TownMap
+            still
+            label={t('spot.mapOf', {name})}
+            camera={{center: spot}}
+            pins={[spotPin(spot, spot, language)]}
+            style={styles.small}
+          />
+          <Touchable
+            aria-label={t('spot.enlargeMap')}
+            onPress={() => setEnlarged(true)}
+            style={StyleSheet.absoluteFill}>
             <View style={styles.enlarge}>
               <Icon name="expand" size={18} />
             </View>
@@ -57,8 +66,21 @@ function LargeMap({spot}: Props) {
   const [camera, setCamera] = useState<Camera>({center: spot});
   const pin = spotPin(spot, spot, language);
   return (
-    <TownMap label={t('spot.mapOf', {name: pin.label})} camera={camera} pins={[pin]} position={position} style={[styles.large, {height}]}>
-      <Locator onFound={here => setCamera({fit: [here, spot], padding: {bottom: 100, left: 60, right: 60}, turn: (camera.turn ?? 0) + 1})} />
+    <TownMap
+      label={t('spot.mapOf', {name: pin.label})}
+      camera={camera}
+      pins={[pin]}
+      position={position}
+      style={[styles.large, {height}]}>
+      <Locator
+        onFound={here =>
+          setCamera({
+            fit: [here, spot],
+            padding: {bottom: 100, left: 60, right: 60},
+            turn: (camera.turn ?? 0) + 1,
+          })
+        }
+      />
     </TownMap>
   );
 }

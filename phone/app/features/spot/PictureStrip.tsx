@@ -14,7 +14,8 @@ const SHARE_OF_WIDTH = 0.86;
 export function PictureStrip({spot}: {spot: Spot}) {
   const {t} = useTranslation();
   const [viewed, setViewed] = useState<number | null>(null);
-  const column = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.l;
+  const column =
+    Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.l;
   const urls = spot.imageUrls;
   if (urls.length === 0) {
     return <SpotPicture spot={spot} size="full" style={styles.standIn} />;
@@ -23,14 +24,38 @@ export function PictureStrip({spot}: {spot: Spot}) {
   const standIn = <CategoryStandIn category={spot.category} large />;
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} snapToInterval={width + space.s} decelerationRate="fast" style={styles.strip} contentContainerStyle={styles.pictures}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={width + space.s}
+        decelerationRate="fast"
+        style={styles.strip}
+        contentContainerStyle={styles.pictures}>
         {urls.map((url, index) => (
-          <Touchable key={index} aria-label={t('spot.picture', {number: index + 1, total: urls.length})} onPress={() => setViewed(index)}>
-            <Picture url={url} size="full" standIn={standIn} style={[styles.picture, {width}]} />
+          <Touchable
+            key={index}
+            aria-label={t('spot.picture', {
+              number: index + 1,
+              total: urls.length,
+            })}
+            onPress={() => setViewed(index)}>
+            <Picture
+              url={url}
+              size="full"
+              standIn={standIn}
+              style={[styles.picture, {width}]}
+            />
           </Touchable>
         ))}
       </ScrollView>
-      {viewed !== null && <PictureViewer urls={urls} first={viewed} standIn={standIn} onClose={() => setViewed(null)} />}
+      {viewed !== null && (
+        <PictureViewer
+          urls={urls}
+          first={viewed}
+          standIn={standIn}
+          onClose={() => setViewed(null)}
+        />
+      )}
     </>
   );
 }

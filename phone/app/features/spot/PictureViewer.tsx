@@ -1,13 +1,24 @@
 import {useRef, useState, type ComponentRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  Modal,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, space} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {IconButton} from '../../ui/IconButton';
 import {Picture} from '../../ui/Picture';
 
-type Props = {urls: string[]; first: number; standIn: ReactNode; onClose: () => void};
+type Props = {
+  urls: string[];
+  first: number;
+  standIn: ReactNode;
+  onClose: () => void;
+};
 
 export function PictureViewer({urls, first, standIn, onClose}: Props) {
   const {t} = useTranslation();
@@ -15,8 +26,10 @@ export function PictureViewer({urls, first, standIn, onClose}: Props) {
   const {width} = useWindowDimensions();
   const pages = useRef<ComponentRef<typeof ScrollView>>(null);
   const [page, setPage] = useState(first);
-  const turnTo = (index: number, animated = true) => pages.current?.scrollTo({x: index * width, animated});
-  const labelOf = (index: number) => t('spot.picture', {number: index + 1, total: urls.length});
+  const turnTo = (index: number, animated = true) =>
+    pages.current?.scrollTo({x: index * width, animated});
+  const labelOf = (index: number) =>
+    t('spot.picture', {number: index + 1, total: urls.length});
 
   const step = (by: -1 | 1) => {
     const atEnd = urls[page + by] === undefined;
@@ -32,9 +45,23 @@ export function PictureViewer({urls, first, standIn, onClose}: Props) {
   };
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={labelOf(page)} onRequestClose={onClose}>
-      <View style={[styles.room, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
-        <IconButton icon="close" label={t('common.close')} color={colors.white} onPress={onClose} style={styles.close} />
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={labelOf(page)}
+      onRequestClose={onClose}>
+      <View
+        style={[
+          styles.room,
+          {paddingTop: insets.top, paddingBottom: insets.bottom},
+        ]}>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          color={colors.white}
+          onPress={onClose}
+          style={styles.close}
+        />
         <ScrollView
           ref={pages}
           horizontal
@@ -43,10 +70,21 @@ export function PictureViewer({urls, first, standIn, onClose}: Props) {
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={50}
           onContentSizeChange={() => turnTo(page, false)}
-          onScroll={({nativeEvent}) => setPage(Math.round(nativeEvent.contentOffset.x / width))}>
+          onScroll={({nativeEvent}) =>
+            setPage(Math.round(nativeEvent.contentOffset.x / width))
+          }>
           {urls.map((url, index) => (
             <View key={index} style={[styles.page, {width}]}>
-              {Math.abs(index - page) <= 1 && <Picture url={url} size="full" fit="contain" label={labelOf(index)} standIn={standIn} style={styles.picture} />}
+              {Math.abs(index - page) <= 1 && (
+                <Picture
+                  url={url}
+                  size="full"
+                  fit="contain"
+                  label={labelOf(index)}
+                  standIn={standIn}
+                  style={styles.picture}
+                />
+              )}
             </View>
           ))}
         </ScrollView>
@@ -69,5 +107,11 @@ const styles = StyleSheet.create({
   close: {alignSelf: 'flex-end', margin: space.s},
   page: {height: '100%'},
   picture: {flex: 1, backgroundColor: colors.title},
-  steps: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.l, padding: space.s},
+  steps: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.l,
+    padding: space.s,
+  },
 });

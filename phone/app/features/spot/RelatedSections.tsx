@@ -10,7 +10,9 @@ import {LinkRow} from '../../ui/Row';
 
 export function CouponsSection({spotId}: {spotId: string}) {
   const {t} = useTranslation();
-  const coupons = useAppSelector(selectValidCoupons).filter(coupon => coupon.shopSpotId === spotId);
+  const coupons = useAppSelector(selectValidCoupons).filter(
+    coupon => coupon.shopSpotId === spotId,
+  );
   return (
     coupons.length > 0 && (
       <Panel title={t('spot.coupons')}>
@@ -26,7 +28,9 @@ export function CoursesSection({spotId}: {spotId: string}) {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const language = useLanguage();
-  const courses = useAppSelector(state => selectItems(state, 'courses')).filter(course => course.stopSpotIds.includes(spotId));
+  const courses = useAppSelector(state => selectItems(state, 'courses')).filter(
+    course => course.stopSpotIds.includes(spotId),
+  );
   return (
     courses.length > 0 && (
       <Panel title={t('spot.courses')}>
@@ -35,7 +39,10 @@ export function CoursesSection({spotId}: {spotId: string}) {
             key={course.id}
             icon="walk-outline"
             label={textIn(language, course, 'name')}
-            detail={t('spot.courseFacts', {km: course.distanceKm.toFixed(1), minutes: course.minutes})}
+            detail={t('spot.courseFacts', {
+              km: course.distanceKm.toFixed(1),
+              minutes: course.minutes,
+            })}
             onPress={() => navigate('Course', {id: course.id})}
           />
         ))}

@@ -7,10 +7,13 @@ import {setNetwork} from '../../testing/fakeNetwork';
 import {renderApp} from '../../testing/renderApp';
 import {aCoupon, aCourse, aRally, aSpot} from '../../testing/sampleItems';
 
-const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', {name}));
+const press = (name: string | RegExp) =>
+  fireEvent.press(screen.getByRole('button', {name}));
 
 async function openShrine(fields = {}, others = {}) {
-  const app = await renderApp('spots/shrine', {content: {spots: [aSpot(fields)], ...others}});
+  const app = await renderApp('spots/shrine', {
+    content: {spots: [aSpot(fields)], ...others},
+  });
   await screen.findByRole('button', {name: 'Share'});
   return app;
 }
@@ -43,7 +46,9 @@ test('a device that cannot dial shows the number to copy', async () => {
 
 test('no phone hides Call, and no coordinates hide Map and Directions', async () => {
   await openShrine({lat: null, lng: null, address: '1 Hill Road'});
-  expect(screen.queryByRole('button', {name: /Call|Directions|map/})).toBeNull();
+  expect(
+    screen.queryByRole('button', {name: /Call|Directions|map/}),
+  ).toBeNull();
   expect(screen.queryByTestId('google-map')).toBeNull();
   await press('Copy address');
   expect(Clipboard.setString).toHaveBeenCalledWith('1 Hill Road');
@@ -58,9 +63,21 @@ describe('sharing', () => {
   }
 
   test.each([
-    ['ios', 'LINE', `https://line.me/R/share?text=${encodeURIComponent(`Old Shrine\nMoss & stone\n${link}`)}`],
-    ['android', 'LINE', `https://line.me/R/share?text=${encodeURIComponent(`Old Shrine\nMoss & stone\n${link}`)}`],
-    ['ios', 'Facebook', `https://www.facebook.com/sharer/sharer.php?u=${encodeURIComponent(link)}`],
+    [
+      'ios',
+      'LINE',
+      `https://line.me/R/share?text=${encodeURIComponent(`Old Shrine\nMoss & stone\n${link}`)}`,
+    ],
+    [
+      'android',
+      'LINE',
+      `https://line.me/R/share?text=${encodeURIComponent(`Old Shrine\nMoss & stone\n${link}`)}`,
+    ],
+    [
+      'ios',
+      'Facebook',
+      `https://www.facebook.com/sharer/sharer.php?u=${encodeURIComponent(link)}`,
+    ],
   ])('on %s, %s opens by its address', async (system, choice, address) => {
     await openShrine({summary: 'Moss & stone'});
     await press('Share');
@@ -72,23 +89,39 @@ describe('sharing', () => {
   test('on Android, X opens through the share library', async () => {
     Platform.OS = 'android';
     await shareBy('X (Twitter)');
-    expect(Share.shareSingle).toHaveBeenCalledWith({social: 'twitter', message: 'Old Shrine\nMoss & stone', url: link});
+    expect(Share.shareSingle).toHaveBeenCalledWith({
+      social: 'twitter',
+      message: 'Old Shrine\nMoss & stone',
+      url: link,
+    });
   });
 
   test('the system sheet gets the same text', async () => {
     await shareBy('Other apps');
-    expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({message: `Old Shrine\nMoss & stone\n${link}`, failOnCancel: false}));
+    expect(Share.open).toHaveBeenCalledWith(
+      expect.objectContaining({
+        message: `Old Shrine\nMoss & stone\n${link}`,
+        failOnCancel: false,
+      }),
+    );
   });
 
   test('a share that no app takes says so', async () => {
     jest.mocked(Linking.openURL).mockRejectedValue(new Error('No app'));
     await shareBy('LINE');
-    expect(await screen.findByText('No app on this device could open it')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('No app on this device could open it'),
+    ).toBeOnTheScreen();
   });
 });
 
 test('a place with no English shows its Japanese with a romanised name', async () => {
-  await openShrine({name: '焼津神社', reading: 'ヤイヅジンジャ', body: '古い社です。', hours: '9時～17時'});
+  await openShrine({
+    name: '焼津神社',
+    reading: 'ヤイヅジンジャ',
+    body: '古い社です。',
+    hours: '9時～17時',
+  });
   for (const text of ['Yaizu Jinja', '古い社です。', '9時～17時']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
@@ -98,12 +131,26 @@ test('its own courses, valid coupons and active stamp are shown, and no others',
   await openShrine(
     {},
     {
-      courses: [aCourse({stopSpotIds: ['shrine']}), aCourse({id: 'coast', name: 'Coast Walk'})],
-      coupons: [aCoupon(), aCoupon({id: 'old', title: 'Old offer', validTo: '2001-01-01'})],
-      rallies: [aRally(), aRally({id: 'past', name: 'Past Rally', endDate: '2001-01-01'})],
+      courses: [
+        aCourse({stopSpotIds: ['shrine']}),
+        aCourse({id: 'coast', name: 'Coast Walk'}),
+      ],
+      coupons: [
+        aCoupon(),
+        aCoupon({id: 'old', title: 'Old offer', validTo: '2001-01-01'}),
+      ],
+      rallies: [
+        aRally(),
+        aRally({id: 'past', name: 'Past Rally', endDate: '2001-01-01'}),
+      ],
     },
   );
-  for (const text of ['Ruins Walk', 'Tea offer', 'Harbour Rally', 'Collect a stamp here']) {
+  for (const text of [
+    'Ruins Walk',
+    'Tea offer',
+    'Harbour Rally',
+    'Collect a stamp here',
+  ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   expect(screen.queryByText(/Coast Walk|Old offer|Past Rally/)).toBeNull();
@@ -113,5 +160,7 @@ test('a place that a sync removes says so', async () => {
   const {backend, store} = await openShrine();
   backend.publish({spots: []});
   await act(() => store.dispatch(syncContent()));
-  expect(await screen.findByText('This information is no longer available')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This information is no longer available'),
+  ).toBeOnTheScreen();
 });

@@ -38,8 +38,18 @@ function SpotDetail({spot}: {spot: Spot}) {
     <ContentScreen
       title={textIn(language, spot, 'name')}
       ground="grey"
-      actions={<IconButton icon="share-outline" label={t('handoff.share')} onPress={() => setSharing(true)} />}
-      footer={(spot.phone ?? placed) && <ActionBar phone={spot.phone} destination={placed} />}>
+      actions={
+        <IconButton
+          icon="share-outline"
+          label={t('handoff.share')}
+          onPress={() => setSharing(true)}
+        />
+      }
+      footer={
+        (spot.phone ?? placed) && (
+          <ActionBar phone={spot.phone} destination={placed} />
+        )
+      }>
       <RefreshableColumn>
         <PictureStrip spot={spot} />
         <IntroSection spot={spot} />
@@ -49,7 +59,12 @@ function SpotDetail({spot}: {spot: Spot}) {
         <CouponsSection spotId={spot.id} />
         <CoursesSection spotId={spot.id} />
       </RefreshableColumn>
-      {sharing && <ShareSheet item={shareableSpot(spot, language, settings.serverUrl)} onClose={() => setSharing(false)} />}
+      {sharing && (
+        <ShareSheet
+          item={shareableSpot(spot, language, settings.serverUrl)}
+          onClose={() => setSharing(false)}
+        />
+      )}
     </ContentScreen>
   );
 }

@@ -21,13 +21,22 @@ export function StampSection({spot}: {spot: Spot}) {
     return (
       phase === 'active' &&
       slot && (
-        <Touchable key={rally.id} onPress={() => navigate('Tabs', {screen: 'Rally'}, {pop: true})} style={styles.row}>
-          <StampMark spot={spot} collectedAt={slot.stamp?.collectedAt} size={64} />
+        <Touchable
+          key={rally.id}
+          onPress={() => navigate('Tabs', {screen: 'Rally'}, {pop: true})}
+          style={styles.row}>
+          <StampMark
+            spot={spot}
+            collectedAt={slot.stamp?.collectedAt}
+            size={64}
+          />
           <View style={styles.words}>
             <AppText variant="label" color={slot.stamp ? 'good' : 'accentText'}>
               {t(slot.stamp ? 'spot.stamp.collected' : 'spot.stamp.missing')}
             </AppText>
-            <AppText variant="detail">{textIn(language, rally, 'name')}</AppText>
+            <AppText variant="detail">
+              {textIn(language, rally, 'name')}
+            </AppText>
           </View>
           <Icon name="chevron-forward" size={18} color={colors.outline} />
         </Touchable>
@@ -37,6 +46,13 @@ export function StampSection({spot}: {spot: Spot}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m, borderRadius: radii.panel, backgroundColor: colors.white},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    padding: space.m,
+    borderRadius: radii.panel,
+    backgroundColor: colors.white,
+  },
   words: {flex: 1},
 });

@@ -42,5 +42,12 @@ export function Locator({onFound}: {onFound: (position: Point) => void}) {
 }
 
 const styles = StyleSheet.create({
-  banner: {...shadows.floating, position: 'absolute', right: space.l, bottom: 96, left: space.l, borderRadius: radii.card},
+  banner: {
+    ...shadows.floating,
+    position: 'absolute',
+    right: space.l,
+    bottom: 96,
+    left: space.l,
+    borderRadius: radii.card,
+  },
 });

@@ -10,7 +10,10 @@ import type {RootState} from '../../state/slices';
 import {Pill} from '../../ui/Pill';
 
 const selectClock = createSelector(
-  [(state: RootState) => state.app.now, (state: RootState) => selectTown(state).timeZone],
+  [
+    (state: RootState) => state.app.now,
+    (state: RootState) => selectTown(state).timeZone,
+  ],
   (now, timeZone) => ({now, clock: hoursClock(now, timeZone)}),
 );
 
@@ -24,17 +27,29 @@ export function OpenPill({spot}: {spot: Spot}) {
   const {now, clock} = useAppSelector(selectClock);
   const status = openStatus(scheduleInForce(spot, now), clock);
   const when = ({inDays, day, time}: Moment) =>
-    inDays === 0 ? time : `${dates.day(day, inDays < 7 ? 'weekday' : 'weekdayDate')} ${time}`;
+    inDays === 0
+      ? time
+      : `${dates.day(day, inDays < 7 ? 'weekday' : 'weekdayDate')} ${time}`;
 
   if (status.state === 'open') {
     const {until} = status;
     const tonight = until?.inDays === 1 && until.time < NIGHT_ENDS;
-    const label = until ? t('places.hours.openUntil', {when: tonight ? until.time : when(until)}) : t('places.hours.open');
+    const label = until
+      ? t('places.hours.openUntil', {when: tonight ? until.time : when(until)})
+      : t('places.hours.open');
     return <Pill tone="good" label={label} />;
   }
   if (status.state === 'closed') {
     const {opens} = status;
-    return <Pill label={opens ? t('places.hours.closedUntil', {when: when(opens)}) : t('places.hours.closed')} />;
+    return (
+      <Pill
+        label={
+          opens
+            ? t('places.hours.closedUntil', {when: when(opens)})
+            : t('places.hours.closed')
+        }
+      />
+    );
   }
   return null;
 }

@@ -1,4 +1,8 @@
-import {formatDistance, hasPosition, metersBetween} from '@town-guide/core/geo/distance';
+import {
+  formatDistance,
+  hasPosition,
+  metersBetween,
+} from '@town-guide/core/geo/distance';
 import type {Spot} from '@town-guide/core/schemas/spot';
 import {useAppSelector} from '../../state/hooks';
 import {selectPosition} from '../../state/sensors/position';
@@ -8,7 +12,9 @@ import {AppText} from '../../ui/AppText';
 export function SpotDistance({spot}: {spot: Spot}) {
   const distance = useAppSelector(state => {
     const position = selectPosition(state);
-    return position && hasPosition(spot) ? formatDistance(metersBetween(position, spot)) : null;
+    return position && hasPosition(spot)
+      ? formatDistance(metersBetween(position, spot))
+      : null;
   });
   return (
     distance && (

@@ -8,5 +8,7 @@ export function useEventDates(spot: Spot) {
   const dates = useDates();
   const {timeZone} = useTown();
   const thisYear = useAppSelector(state => selectToday(state).slice(0, 4));
-  return formatEventDates(spot, timeZone, day => dates.day(day, day.startsWith(thisYear) ? 'weekdayDate' : 'date'));
+  return formatEventDates(spot, timeZone, day =>
+    dates.day(day, day.startsWith(thisYear) ? 'weekdayDate' : 'date'),
+  );
 }
