@@ -28,6 +28,7 @@ export const romanize = (text: string) =>
 
 /** Readings come without spaces. These words, where the name has them, show where to put some. */
 const commonWords = Object.entries({
+  '&': 'あんど',
   神社: 'じんじゃ',
   公園: 'こうえん',
   温泉: 'おんせん',

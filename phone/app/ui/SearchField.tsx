@@ -66,6 +66,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
+    // The caret shows the focus. A browser's own ring ignores the width unless it is solid.
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });

@@ -49,7 +49,7 @@ export function PlaceBrowser({
       actions={<ViewToggle onMap={wantsMap} onChange={setWantsMap} />}>
       <View style={styles.fill}>
         <View style={[styles.passThrough, onMap && styles.overMap]}>
-          <View style={[columnStyle, styles.passThrough]}>
+          <View style={[columnStyle, styles.controls]}>
             <View style={styles.search}>
               <SearchField
                 label={
@@ -91,6 +91,7 @@ export function PlaceBrowser({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   overMap: {position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1},
+  controls: {paddingBottom: space.s, pointerEvents: 'box-none'},
   passThrough: {pointerEvents: 'box-none'},
   search: {marginHorizontal: space.l, marginTop: space.m},
 });

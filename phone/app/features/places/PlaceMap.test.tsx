@@ -69,6 +69,9 @@ test("the list's search carries over to the map, and back", async () => {
 test('the locate button goes to the first fix that arrives', async () => {
   allow('location');
   await openMap();
+  await fireEvent(screen.getByTestId('google-map'), 'layout', {
+    nativeEvent: {layout: {width: 390, height: 700}},
+  });
   await fireEvent.press(screen.getByRole('button', {name: 'Show my position'}));
   await act(async () => gps.emit({lat: 35.005, lng: 138.001}));
   expect(pinLabels()).toContain('Your position');

@@ -1,13 +1,11 @@
-import {metersBetween, type Point} from '@town-guide/core/geo/distance';
-import {useState} from 'react';
+import {metersBetween} from '@town-guide/core/geo/distance';
+import {useEffect, useMemo, useReducer, useRef} from 'react';
 import {useStore} from 'react-redux';
 import {useAppSelector} from '../../state/hooks';
 import {selectPosition} from '../../state/sensors/position';
 import type {RootState} from '../../state/slices';
 
 const STALE_AFTER_M = 100;
-
-type Held = {question: unknown; origin: Point | null; touched: boolean};
 
 /**
  * The point that a list is sorted from. It stays put as fixes arrive, so rows
@@ -16,34 +14,31 @@ type Held = {question: unknown; origin: Point | null; touched: boolean};
  */
 export function useSortOrigin(question: unknown) {
   const store = useStore<RootState>();
-  const fromHere = (): Held => ({
-    question,
-    origin: selectPosition(store.getState()),
-    touched: false,
-  });
-  const [held, setHeld] = useState(fromHere);
+  const [turn, sortFromHere] = useReducer((count: number) => count + 1, 0);
+  const {origin} = useMemo(
+    () => ({question, turn, origin: selectPosition(store.getState())}),
+    [store, question, turn],
+  );
   const located = useAppSelector(state => selectPosition(state) !== null);
   const stale = useAppSelector(state => {
     const position = selectPosition(state);
     return (
       position !== null &&
-      (!held.origin || metersBetween(held.origin, position) > STALE_AFTER_M)
+      (!origin || metersBetween(origin, position) > STALE_AFTER_M)
     );
   });
 
-  if (
-    held.question !== question ||
-    (located && !held.origin && !held.touched)
-  ) {
-    setHeld(fromHere());
-  }
+  const touched = useRef(false);
+  useEffect(() => {
+    if (located && !origin && !touched.current) {
+      sortFromHere();
+    }
+  }, [located, origin]);
+
   return {
-    origin: located ? held.origin : null,
+    origin: located ? origin : null,
     stale,
-    sortFromHere: () => setHeld(fromHere()),
-    touch: () =>
-      setHeld(now =>
-        now.origin || now.touched ? now : {...now, touched: true},
-      ),
+    sortFromHere,
+    touch: () => (touched.current = true),
   };
 }

@@ -22,7 +22,7 @@ export function CategoryStandIn({
         height="100%"
         viewBox="0 0 240 110"
         preserveAspectRatio="xMidYMax slice">
-        <Circle cx={158} cy={22} r={10} fill={ink} opacity={0.12} />
+        <Circle cx={158} cy={36} r={10} fill={ink} opacity={0.12} />
         <Path
           d="M0 70Q40 48 84 74T160 78T240 62V110H0Z"
           fill={ink}
