@@ -44,6 +44,11 @@ test('a car wakes the GPS from further off than a walker', () => {
   expect(plan({approach: from(500)}).location).toMatchObject(low);
 });
 
+test('a rally that arrives while the visitor stands at its spot wakes the GPS at once', () => {
+  const approach = advanceApproach(null, fixAt(0, 20), complete);
+  expect(plan({approach}).location).toMatchObject(high);
+});
+
 test('beacons work with no position', () => {
   const unplaced = targetsOf([{...gate, lat: null, lng: null}]);
   expect(plan({mayLocate: false})).toMatchObject({location: null, scan: true});

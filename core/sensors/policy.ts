@@ -1,3 +1,4 @@
+import {STAMP_RADIUS_M} from '../stamps/dwell';
 import type {Targets} from '../stamps/targets';
 import type {Approach} from './approach';
 
@@ -61,11 +62,15 @@ function planForStamps({targets, approach, now, mayLocate}: Situation) {
   if (!approach || !mayLocate) {
     return {rate: STAMP_RATE, scan: hasBeacons};
   }
-  const watching = watchingRate(targets.places.metersToNearest(approach.fix));
+  const metersToStamp = targets.places.metersToNearest(approach.fix);
+  const watching = watchingRate(metersToStamp);
+  // A rally can start, or arrive by sync, between two slow fixes.
+  const isNear =
+    approach.nearStampAt !== null || metersToStamp <= STAMP_RADIUS_M;
   // Fixes stop in arcades and underground, which is where beacons are hung.
   const isStale = now - approach.fix.time > 3 * watching.intervalMs + 30_000;
   return {
-    rate: approach.nearStampAt === null ? watching : STAMP_RATE,
+    rate: isNear ? STAMP_RATE : watching,
     scan:
       targets.hasUnplacedBeacon ||
       (hasBeacons && (isStale || approach.nearBeaconAt !== null)),

@@ -4,7 +4,7 @@ export const welcome = bilingual({
   en: {
     title: 'Walk the town, collect its stamps',
     intro:
-      'Allow what you like and skip the rest. You can change it later in Settings.',
+      'Allow what you like and skip the rest.\nYou can change it later in Settings.',
     granted: 'Allowed',
     blocked: 'Denied',
     unsupported: 'App only',
@@ -12,8 +12,8 @@ export const welcome = bilingual({
     skip: 'Skip and continue',
   },
   ja: {
-    title: 'まちを歩いて、スタンプを集めよう',
-    intro: '使いたいものだけ許可してください。あとから設定で変更できます。',
+    title: 'まちを歩いて、\nスタンプを集めよう',
+    intro: '使いたいものだけ許可してください。\nあとから設定で変更できます。',
     granted: '許可済み',
     blocked: '不許可',
     unsupported: 'アプリのみ',

@@ -11,6 +11,8 @@ import {usePosition} from '../../state/sensors/position';
 import type {RallyCard} from '../../state/stamps/selectors';
 import {radii} from '../../styles/tokens';
 
+const CAPTION_ROOM = {left: 64, right: 64};
+
 type Props = {card: RallyCard; onOpen: (spotId: string) => void};
 
 export function RallyMap({card: {slots}, onOpen}: Props) {
@@ -43,7 +45,7 @@ export function RallyMap({card: {slots}, onOpen}: Props) {
       label={t('rally.showMap')}
       pins={pins}
       position={position}
-      camera={{fit: pins.map(pin => pin.at)}}
+      camera={{fit: pins.map(pin => pin.at), padding: CAPTION_ROOM}}
       onPinPress={onOpen}
       style={styles.map}
     />

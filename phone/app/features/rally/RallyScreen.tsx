@@ -14,6 +14,7 @@ export function RallyScreen() {
   const {t} = useTranslation();
   const cards = useAppSelector(selectRallyCards);
   const targets = useAppSelector(selectTargets);
+  const hasStamps = useAppSelector(state => state.stamps.length > 0);
   const {sample} = useTown();
   const isCollecting = targets.byId.size > 0;
   const panels = (active: boolean) =>
@@ -35,14 +36,14 @@ export function RallyScreen() {
         {isCollecting && <LocationBanner />}
         {targets.byBeacon.size > 0 && <BluetoothBanner />}
         {targets.hasPlaces && <NearestStamp />}
-        {panels(true)}
-        {isCollecting && sample && (
+        {isCollecting && sample && !hasStamps && (
           <Banner
-            tone="neutral"
+            tone="good"
             icon="flask-outline"
             message={t('rally.trialHint')}
           />
         )}
+        {panels(true)}
         {isCollecting && <ScreenOffSwitch />}
         {panels(false)}
       </RefreshableColumn>

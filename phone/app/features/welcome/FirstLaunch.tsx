@@ -27,7 +27,9 @@ function Welcome() {
       aria-label={t('welcome.title')}
       onRequestClose={finish}>
       <View style={[styles.page, {paddingTop: top, paddingBottom: bottom}]}>
-        <ScrollColumn>
+        <ScrollColumn
+          style={styles.scroller}
+          contentContainerStyle={styles.content}>
           <SampleStamps />
           <View style={styles.intro}>
             <AppText variant="title" center role="heading" aria-level={1}>
@@ -62,6 +64,9 @@ export function FirstLaunch() {
 
 const styles = StyleSheet.create({
   page: {flex: 1, backgroundColor: colors.white},
+  // The dialog hands it the focus on opening, which would draw a frame round the page.
+  scroller: {outlineStyle: 'solid', outlineWidth: 0},
+  content: {gap: space.xl},
   intro: {gap: space.xs},
   footer: {paddingHorizontal: space.l, paddingVertical: space.m},
 });

@@ -64,6 +64,10 @@ const emblems = {
     solid: 'M10 7h28l7 10H3zM12 20h7v11h-7zM20.5 20h7v11h-7zM29 20h7v11h-7z',
     lines: 'M8 17v25h32V17',
   },
+  storehouse: {
+    solid: 'M24 4L5 16l2 3 17-9 17 9 2-3zM20 18h8v7h-8z',
+    lines: 'M10 17v27h28V17M10 31h28M10 31l14 13 14-13M10 44l14-13 14 13',
+  },
   house: {solid: 'M24 5L3 23h42z', lines: 'M10 23v19h28V23M20 42V31h8v11'},
 } satisfies Record<string, Emblem>;
 type EmblemName = keyof typeof emblems;
@@ -76,6 +80,7 @@ const byName: [RegExp, EmblemName][] = [
   [/寺|観音|地蔵|塔|temple|pagoda/i, 'pagoda'],
   [/温泉|湯|井戸|onsen|spring|bath/i, 'spring'],
   [/橋|bridge/i, 'bridge'],
+  [/蔵|町並|通り|storehouse|street/i, 'storehouse'],
   [/館|屋敷|住宅|邸|駅|museum|house|station/i, 'house'],
   [/園|森|松|杉|park|garden|forest/i, 'pine'],
   [/港|浜|海|岬|湊|船|harbou?r|\bport\b|beach|cape/i, 'boat'],

@@ -20,8 +20,8 @@ function border(lobes: number, radius: number, lobeRadius: number) {
 const borders = [
   border(4, 56, 56),
   border(8, 58, 900),
-  border(16, 54, 16),
-  border(6, 53, 42),
+  border(16, 53, 12.5),
+  border(8, 52.5, 25),
   border(28, 55, 8),
 ];
 
