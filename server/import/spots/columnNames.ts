@@ -38,16 +38,16 @@ export const headingsOf: Record<ImportField, string[]> = {
     names(`${GEOMETRY} 緯度経度 座標 位置情報 位置 latlng latlon latlong latitudeLongitude coordinates coords
     position wkt gps`),
   phone:
-    names(`電話番号 連絡先電話番号 電話 TEL 代表電話番号 代表電話 問い合わせ先電話番号 問合せ先電話番号 お問い合わせ電話番号
+    names(`電話番号 連絡先電話番号 電話 TEL 施設電話番号 代表電話番号 代表電話 問い合わせ先電話番号 問合せ先電話番号 お問い合わせ電話番号
     phone phoneNumber telephone telephoneNumber telNo contactPhone 連絡先 問い合わせ先 問合せ先 お問い合わせ contact`),
   hours:
-    names(`営業時間 開館時間 開園時間 利用時間 利用可能時間 開場時間 開放時間 開庁時間 診療時間 拝観時間 開催時間
+    names(`営業時間 開館時間 開園時間 利用時間 利用可能時間 開場時間 開放時間 提供時間 開庁時間 診療時間 拝観時間 開催時間
     利用可能日時特記事項 利用可能時間特記事項 hours openingHours businessHours openHours availableDateNote 時間`),
   openDays: names(
     '利用可能曜日 営業曜日 営業日 開館日 開館曜日 availableDate openDays',
   ),
   closedDays:
-    names(`休業日 定休日 休館日 休園日 休診日 閉館日 休場日 休み 休日 closedDays closingDays closed holidays
+    names(`休業日 定休日 休館日 休園日 休診日 閉館日 休場日 休み 休日 closedDays closingDays closingDay closed holidays
     holiday regularHoliday`),
   startTime: names(
     '開始時間 利用開始時間 開始時刻 営業開始時間 開店時間 開館時刻 startTime openingTime openTime opens',

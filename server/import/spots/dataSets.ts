@@ -34,11 +34,11 @@ function compare(
     traitsOf(source.sourceId, source.spot),
   );
   const {pairs, sure} = matchRows(rows, traits);
-  const sameNumbers = [...pairs].filter(
-    ([row, old]) =>
-      rows[row]?.id &&
-      rows[row].id === traits[old]?.id &&
-      rows[row].name === traits[old].name,
+  const namesakes = [...pairs].filter(
+    ([row, old]) => rows[row]?.name === traits[old]?.name,
+  );
+  const sameNumbers = namesakes.filter(
+    ([row, old]) => rows[row]?.id && rows[row].id === traits[old]?.id,
   ).length;
   const larger = Math.max(rows.length, earlier.length);
   const smaller = Math.min(rows.length, earlier.length);
@@ -47,7 +47,7 @@ function compare(
     ({source}) => source.columns === file.columns,
   );
   const continues =
-    (sure > 0 && pairs.size > larger / 2) ||
+    (sure > 0 && namesakes.length > larger / 2) ||
     (sure >= ENOUGH_ROWS &&
       (sure >= NEARLY_ALL * smaller || sameNumbers >= ENOUGH_ROWS));
   const recognised = file.chosen

@@ -14,7 +14,10 @@ function samePlace(a: SpotInput, b: SpotInput) {
     return metersBetween(a, b) <= SAME_PLACE_METERS;
   }
   const [one, other] = [foldHeading(a.address), foldHeading(b.address)];
-  return one.endsWith(other) || other.endsWith(one);
+  if (one && other) {
+    return one.endsWith(other) || other.endsWith(one);
+  }
+  return [a, b].some(spot => !spot.address && !hasPosition(spot));
 }
 
 const keyOf = ({name, eventStart}: SpotInput) =>

@@ -15,6 +15,8 @@ import {
 
 /** Fields that draw on every column that fits, not just the best. */
 const SEVERAL: ImportField[] = ['category', 'image', 'hours'];
+/** Such as 登録施設名 and 助産所名. */
+const NAME_OF_A_KIND = /(施設|店舗|[所店園館院校])名称?$/;
 const PICTURE = /^https?:\/\/.+\.(jpe?g|png|webp|gif)(\?.*)?$/i;
 
 /** Where each field is found, by column number. */
@@ -92,6 +94,10 @@ export function mapColumns(table: Table, chosen: ColumnMapping): Layout {
     headings.flatMap(heading =>
       [...free].filter(column => spellings[column]?.includes(heading)),
     );
+  const namingAKind = () =>
+    [...free].filter(column =>
+      NAME_OF_A_KIND.test(spellings[column]?.[0] ?? ''),
+    );
   const holding = (fits: (cell: string) => boolean) =>
     [...free].filter(column => holdsOnly(table, column, fits));
 
@@ -110,7 +116,10 @@ export function mapColumns(table: Table, chosen: ColumnMapping): Layout {
   }
   for (const field of importFields) {
     if (chosen[field] === undefined && !fields[field]?.length) {
-      const found = headed(headingsOf[field]);
+      const found = [
+        ...headed(headingsOf[field]),
+        ...(field === 'name' ? namingAKind() : []),
+      ];
       const best = found.find(column => firstValue(table, column)) ?? found[0];
       const every = SEVERAL.includes(field);
       fields[field] = take(found.filter(column => every || column === best));

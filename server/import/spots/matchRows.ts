@@ -38,7 +38,7 @@ const tests: Test[] = [
   {same: ['name', 'start'], given: ['address']},
   {same: ['name'], given: ['id'], weak: true},
   {same: ['name', 'start'], weak: true},
-  {same: ['start'], given: ['id', 'point'], weak: true},
+  {same: ['start', 'phone'], given: ['id', 'point'], weak: true},
   {same: ['start'], given: ['id', 'address', 'phone'], weak: true},
   {same: ['start'], given: ['point', 'phone', 'body'], weak: true},
 ];

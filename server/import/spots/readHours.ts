@@ -47,15 +47,26 @@ export function hoursText(cells: RowReader, range: string) {
   return cells.fit('hours', text, LINE_LENGTH) || null;
 }
 
+const ABOUT_HOURS =
+  /休|閉|営業|時間|季節|期間|[夏冬][季期]|clos|open|season|hours/i;
+
+/** A remark such as 冬季休業 overrules the hours, from a column that is not read as hours. */
+const remarksOnHours = (cells: RowReader) =>
+  cells
+    .at(cells.layout.details.find(({en}) => en === 'Note')?.columns)
+    .some(note => ABOUT_HOURS.test(note));
+
 export function scheduleReader() {
   const parse = remember(
     (hours: string, closedDays: string, openDays: string) =>
       parseSchedule({hours, closedDays, openDays}),
   );
   return (cells: RowReader, range: string) =>
-    parse(
-      joined([range, ...cells.all('hours'), cells.text('dateNote')], '\n'),
-      cells.written('closedDays'),
-      cells.text('openDays'),
-    );
+    remarksOnHours(cells)
+      ? null
+      : parse(
+          joined([range, ...cells.all('hours'), cells.text('dateNote')], '\n'),
+          cells.written('closedDays'),
+          cells.text('openDays'),
+        );
 }

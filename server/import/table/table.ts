@@ -27,10 +27,14 @@ export const foldHeadings = (list: string) =>
 
 const INVISIBLE = /(?![\n\t])\p{Cc}|[\u200B\uFEFF]/gu;
 
+/** As macOS writes が and é. Normalising whole cells would also respell kanji such as 神. */
+const DECOMPOSED = /.[\u0300-\u036F\u3099\u309A]+/g;
+
 export const cleanCell = (text: string) =>
   text
     .replace(/\r\n?/g, '\n')
     .replace(INVISIBLE, '')
+    .replace(DECOMPOSED, letter => letter.normalize())
     .replaceAll('\u00A0', ' ')
     .trim();
 
