@@ -162,12 +162,15 @@ onSqlite('a full database says so, goes on reading, and recovers', async () => {
     town.data.db.write(queries =>
       sql.raw(`pragma max_page_count = ${pages}`).execute(queries),
     );
+  const log = jest.spyOn(console, 'error').mockImplementation();
   await allowPages(100);
   const saved = await fillDisk(async fields => {
     const answer = await town.call('POST', '/editor/spots', aSpot(fields));
     return [answer.statusCode, answer.body];
   });
   expect((await town.content()).spots).toHaveLength(saved);
+  expect(log).toHaveBeenCalledWith(expect.stringContaining('disk is full'));
+  log.mockRestore();
   await allowPages(100_000);
   await town.create('spots', aSpot({body: 'あ'.repeat(10_000)}));
   expect((await town.content()).spots).toHaveLength(saved + 1);
