@@ -25,6 +25,8 @@ import type {Candidate, Follower} from './state';
 
 const SEARCH_M = 45;
 const AT_START_M = 30;
+/** Of two passes of one place, a leap to the one less far along is the likelier. */
+const USUAL_LEAP_M = 200;
 const MOST_CANDIDATES = 160;
 const LEAST_WEIGHT = 1e-15;
 
@@ -128,7 +130,8 @@ function nextCandidates(
         ? [turning(route, from, heading), chance.turn]
         : [
             moving(route, from, marks, straightMeters),
-            marks > 0 ? chance.skip : chance.leapBack,
+            (marks > 0 ? chance.skip : chance.leapBack) /
+              (1 + (Math.abs(marks) * route.step) / USUAL_LEAP_M),
           ];
     return {candidate, odds: Math.min(0.1, odds * leapChances)};
   }

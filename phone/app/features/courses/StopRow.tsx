@@ -40,6 +40,7 @@ export function StopRow({
       <Touchable
         aria-label={t('courses.showOnMap', {number})}
         aria-pressed={selected}
+        accessibilityState={{selected}}
         disabled={!point}
         onPress={onSelect}
         style={styles.number}>

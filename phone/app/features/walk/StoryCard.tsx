@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentWash,
   },
   picture: {width: 88, height: 88, borderRadius: radii.picture},
-  words: {flex: 1},
+  words: {flex: 1, gap: 2},
 });

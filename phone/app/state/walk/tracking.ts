@@ -93,9 +93,12 @@ export const keepStopPictures: Effect = listen => {
         walkPlan !== before.walkPlan),
     async effect(_, {cancelActiveListeners, getState, signal, extra}) {
       cancelActiveListeners();
-      const pictures =
-        getState().walkPlan?.spots.flatMap(spot => spot.imageUrls) ?? [];
-      const smallFirst = new Set([...pictures.map(listSizeOf), ...pictures]);
+      const spots = getState().walkPlan?.spots ?? [];
+      // Every picture in list size, then in full the one that heads each story.
+      const smallFirst = new Set([
+        ...spots.flatMap(spot => spot.imageUrls.map(listSizeOf)),
+        ...spots.flatMap(spot => spot.imageUrls.slice(0, 1)),
+      ]);
       await extra.pictures.keep([...smallFirst], () => !signal.aborted);
     },
   });
