@@ -63,7 +63,7 @@ test('5. GPS stamp', async ({page, town}) => {
   await expect(page.getByText('Stamp collected!')).toBeVisible();
   await page.reload();
   await expect(
-    page.getByRole('button', {name: 'Old Gate, Collected'}),
+    page.getByRole('button', {name: 'Collected Old Gate'}),
   ).toBeVisible();
   await expect(page.getByRole('button', {name: 'Redeem prize'})).toBeDisabled();
 });

@@ -51,7 +51,7 @@ export const sensors = bilingual({
     },
     gpsOnly: 'Stamps work by GPS only.',
     backgroundDenied:
-      'The phone’s settings do not allow location all the time.',
+      'The phone’s settings do not allow location all the time, so it stops with the screen off.',
     phoneOnly: 'Only in the phone app.',
     notificationsDenied:
       'Notifications are not allowed, so alerts cannot be shown.',
@@ -125,7 +125,8 @@ export const sensors = bilingual({
       needsLocation: 'この端末では、ビーコンの受信に正確な位置情報が必要です。',
     },
     gpsOnly: 'スタンプは GPS でのみ押せます。',
-    backgroundDenied: '端末の設定で、位置情報が「常に許可」になっていません。',
+    backgroundDenied:
+      '端末の設定で、位置情報が「常に許可」でないため、画面オフの間は止まります。',
     phoneOnly: 'スマートフォンアプリでのみ使えます。',
     notificationsDenied:
       '通知が許可されていないため、お知らせを表示できません。',

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector, useServices} from '../state/hooks';
 import {
   selectBluetoothTrouble,
+  selectIsBackgroundRefused,
   selectLocationTrouble,
   selectMayLocate,
   selectMayNotify,
@@ -49,11 +50,11 @@ function BackgroundSwitch() {
   const dispatch = useAppDispatch();
   const [offering, setOffering] = useState(false);
   const grant = useAppSelector(state => state.permissions?.background);
-  const chosen = useAppSelector(state => state.sensorChoices.background);
+  const isRefused = useAppSelector(selectIsBackgroundRefused);
   let detail = t('sensors.uses.background');
   if (grant === 'unsupported') {
     detail = t('sensors.phoneOnly');
-  } else if (chosen && grant !== 'granted') {
+  } else if (isRefused) {
     detail = t('sensors.backgroundDenied');
   }
   return (

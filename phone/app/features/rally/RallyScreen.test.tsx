@@ -81,6 +81,17 @@ test.each([
   },
 );
 
+test('background location that the system takes back is no longer claimed', async () => {
+  allow();
+  await openRally();
+  await press(/screen off/, 'switch');
+  await press('Turn on');
+  system.background = 'blocked';
+  await act(async () => setAppState('active'));
+  await screen.findByText(/stops with the screen off/);
+  expect(screen.getByRole('switch')).not.toBeChecked();
+});
+
 test('on Android a refusal turns the way out into the settings', async () => {
   runOn('android');
   allow('bluetooth');

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackgroundOffer} from '../../parts/BackgroundOffer';
 import {useAppDispatch, useAppSelector} from '../../state/hooks';
+import {selectIsBackgroundRefused} from '../../state/sensors/availability';
 import {sensorsChosen} from '../../state/sensors/choices';
 import {askPermission} from '../../state/sensors/permissions';
 import {selectSensorPlan} from '../../state/sensors/plan';
@@ -13,9 +14,8 @@ export function ScreenOffSwitch() {
   const dispatch = useAppDispatch();
   const [offering, setOffering] = useState(false);
   const grant = useAppSelector(state => state.permissions?.background);
-  const {rallyAlerts, background} = useAppSelector(
-    state => state.sensorChoices,
-  );
+  const rallyAlerts = useAppSelector(state => state.sensorChoices.rallyAlerts);
+  const isRefused = useAppSelector(selectIsBackgroundRefused);
   const staysAwake = useAppSelector(state => selectSensorPlan(state).keepAlive);
 
   function detail() {
@@ -25,7 +25,6 @@ export function ScreenOffSwitch() {
     if (grant === 'unsupported') {
       return t('rally.screenOffBrowser');
     }
-    const isRefused = rallyAlerts && background && grant !== 'granted';
     return t(isRefused ? 'sensors.backgroundDenied' : 'rally.screenOffNo');
   }
   function closeOffer(accepted: boolean) {

@@ -26,16 +26,15 @@ function Square({slot, isActive, width, onPress}: SquareProps) {
   const {look, name, distance} = useSlotSpot(slot, isActive);
   const state = t(slot.stamp ? 'rally.held' : 'rally.notCollected');
   return (
-    <Touchable
-      aria-label={[name, distance, state].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={[styles.square, {width}]}>
-      <StampMark
-        spot={look}
-        collectedAt={slot.stamp?.collectedAt}
-        size={Math.min(LARGEST_STAMP, width - space.s)}
-        paper={colors.paper}
-      />
+    <Touchable onPress={onPress} style={[styles.square, {width}]}>
+      <View role="img" aria-label={state}>
+        <StampMark
+          spot={look}
+          collectedAt={slot.stamp?.collectedAt}
+          size={Math.min(LARGEST_STAMP, width - space.s)}
+          paper={colors.paper}
+        />
+      </View>
       <AppText
         variant="caption"
         color={slot.stamp ? 'title' : 'body'}

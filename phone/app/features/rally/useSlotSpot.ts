@@ -1,15 +1,10 @@
-import {
-  formatDistance,
-  hasPosition,
-  metersBetween,
-} from '@town-guide/core/geo/distance';
 import type {RallyProgress} from '@town-guide/core/stamps/progress';
 import {textIn} from '@town-guide/core/text/language';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectItem} from '../../state/content/selectors';
 import {useAppSelector, useLanguage} from '../../state/hooks';
-import {selectPosition} from '../../state/sensors/position';
+import {selectDistanceTo} from '../../state/sensors/position';
 
 export type Slot = RallyProgress['slots'][number];
 
@@ -18,12 +13,9 @@ export function useSlotSpot({spotId, stamp}: Slot, isActive: boolean) {
   const {t} = useTranslation();
   const language = useLanguage();
   const spot = useAppSelector(state => selectItem(state, 'spots', spotId));
-  const distance = useAppSelector(state => {
-    const here = selectPosition(state);
-    return isActive && !stamp && here && spot && hasPosition(spot)
-      ? formatDistance(metersBetween(here, spot))
-      : null;
-  });
+  const distance = useAppSelector(state =>
+    isActive && !stamp && spot ? selectDistanceTo(state, spot) : null,
+  );
   const name = spot ? textIn(language, spot, 'name') : t('rally.formerSpot');
   const look = useMemo(
     () => spot ?? {id: spotId, name, category: 'sightseeing' as const},

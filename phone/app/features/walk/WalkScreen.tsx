@@ -5,6 +5,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ScreenProps} from '../../config/routes';
+import {BackgroundBanner} from '../../parts/BackgroundBanner';
 import {LocationBanner} from '../../parts/LocationBanner';
 import {StorageWarning} from '../../parts/StorageWarning';
 import {useAppSelector, useLanguage} from '../../state/hooks';
@@ -99,6 +100,7 @@ function WalkUnderWay({outlook, ...current}: CurrentWalk & {outlook: Outlook}) {
       <ScrollColumn contentContainerStyle={styles.column}>
         <Guidance {...current} aim={aim} />
         {!walk.simulated && <LocationBanner style={styles.inset} />}
+        {!walk.simulated && <BackgroundBanner style={styles.inset} />}
         {!hasRoom && storyCard}
         <WalkMap {...current} aim={aim} onStopPress={setReading} />
         {hasRoom && storyCard}

@@ -66,6 +66,14 @@ export const selectMayRunInBackground = (state: RootState) =>
   state.sensorChoices.background &&
   state.permissions?.background === 'granted';
 
+export const selectIsBackgroundRefused = ({
+  sensorChoices,
+  permissions,
+}: RootState) =>
+  sensorChoices.background &&
+  (permissions?.background === 'askable' ||
+    permissions?.background === 'blocked');
+
 /** False in a browser, and wherever it is on already. */
 export const selectCanOfferBackground = (state: RootState) =>
   state.permissions !== null &&
