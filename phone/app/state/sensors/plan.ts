@@ -19,38 +19,17 @@ const selectNeeds = createSelector(
     alerts ? [...Object.values(needs), 'alerts'] : Object.values(needs),
 );
 
-export const selectSensorPlan = createSelector(
-  [
-    (state: RootState) => state.app.foreground,
-    selectMayLocate,
-    selectMayScan,
-    selectMayRunInBackground,
-    selectNeeds,
-    selectTargets,
-    (state: RootState) => state.sensors.track.approach,
-    (state: RootState) => state.app.now,
-  ],
-  (
-    inFront,
-    mayLocate,
-    mayScan,
-    mayRunInBackground,
-    needs,
-    targets,
-    approach,
-    now,
-  ) =>
-    planSensors({
-      inFront,
-      mayLocate,
-      mayScan,
-      mayRunInBackground,
-      needs,
-      targets,
-      approach,
-      now,
-    }),
-);
+export const selectSensorPlan = (state: RootState) =>
+  planSensors({
+    inFront: state.app.foreground,
+    mayLocate: selectMayLocate(state),
+    mayScan: selectMayScan(state),
+    mayRunInBackground: selectMayRunInBackground(state),
+    needs: selectNeeds(state),
+    targets: selectTargets(state),
+    approach: state.sensors.track.approach,
+    now: state.app.now,
+  });
 
 export const selectProximityUuids = createSelector(
   [(state: RootState) => selectItems(state, 'spots')],
