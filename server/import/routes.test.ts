@@ -164,6 +164,7 @@ test('opaque GeoJSON keys are asked for, then mapped', async () => {
 
 test.each([
   ['no rows', ''],
+  ['control characters', 'name\n\x1b[32m朝市'],
   ['quotation mark', csv(`1,${SUSHI}`, '2,"open')],
   ['is unclear', 'イベント名,開始日\n市,3/4/2030'],
   ['damaged workbook', 'PK\x03\x04 cut short'],

@@ -13,6 +13,9 @@ const OLD_OFFICE = 'd0cf11e0';
 /** Pictures, PDFs, web pages and other binary files. */
 const NOT_A_TABLE = /^\s*(%PDF|<[?!a-z])|\0/i;
 
+/** What is left of text that did not decode, which would otherwise be imported garbled. */
+const UNREADABLE_CHARACTER = /[\u0080-\u009F]|\0/;
+
 function tableIn(bytes: Buffer, isHeading: IsHeading) {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === ZIP) {
@@ -24,6 +27,9 @@ function tableIn(bytes: Buffer, isHeading: IsHeading) {
   const text = decodeText(bytes);
   if (NOT_A_TABLE.test(text.slice(0, 32))) {
     throw refusals.notATable();
+  }
+  if (UNREADABLE_CHARACTER.test(text)) {
+    throw refusals.garbled();
   }
   return /^\s*(\{|\[\s*[{[\]])/.test(text)
     ? jsonTable(text)

@@ -29,6 +29,11 @@ export const refusals = {
       413,
     ),
   noNames: () => refusal('No row has a name', '名称のある行がありません'),
+  garbled: () =>
+    refusal(
+      'The text holds control characters or is in an unknown encoding. Remove them, or save the file as UTF-8',
+      '制御文字が含まれているか、文字コードが不明です。制御文字を除くか、UTF-8 で保存してください',
+    ),
   oldExcel: () =>
     refusal(
       'This is an old .xls file, or one with a password. Save it as .xlsx or CSV, without a password',
