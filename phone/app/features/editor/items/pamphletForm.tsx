@@ -2,6 +2,7 @@ import {
   pamphletInputSchema,
   type Pamphlet,
 } from '@town-guide/core/schemas/pamphlet';
+import {formatBytes} from '@town-guide/core/pamphlets/pdfFile';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../ui/Banner';
@@ -58,7 +59,7 @@ function PdfPanel() {
             tone="good"
             icon="document-text-outline"
             message={t('editorForm.pamphlet.attached', {
-              size: `${Math.ceil(sizeBytes / 1024)} KB`,
+              size: formatBytes(sizeBytes),
             })}
           />
         )}
