@@ -1,5 +1,20 @@
 import type {Page} from '@playwright/test';
-import {answer, awkward, button, chooseFiles, chooseSpots, fill, gpxFile, openEditor, pick, picture, press, sheet, signIn, textFile} from './support/editing';
+import {
+  answer,
+  awkward,
+  button,
+  chooseFiles,
+  chooseSpots,
+  fill,
+  gpxFile,
+  openEditor,
+  pick,
+  picture,
+  press,
+  sheet,
+  signIn,
+  textFile,
+} from './support/editing';
 import {japanesePdf} from './support/japanesePdf';
 import {expect, openApp, shownText, test as base} from './support/test';
 
@@ -17,8 +32,10 @@ const test = base.extend<{visitor: Page}>({
 });
 
 const named = (name: string) => `${name} ${awkward}`;
-const row = (page: Page, text: string) => page.getByRole('button').filter({hasText: text});
-const sees = (page: Page, text: string) => expect(shownText(page, text).first()).toBeVisible();
+const row = (page: Page, text: string) =>
+  page.getByRole('button').filter({hasText: text});
+const sees = (page: Page, text: string) =>
+  expect(shownText(page, text).first()).toBeVisible();
 
 test('2. Spot creation', async ({page, visitor, town}) => {
   await openApp(visitor, town, 'category/history');
@@ -43,7 +60,11 @@ test('2. Spot creation', async ({page, visitor, town}) => {
 });
 
 test('10. Push into inbox', async ({page, visitor, town}) => {
-  await town.add('notices', {title: 'Festival moved', body: 'It is now on Sunday.', date: new Date().toISOString().slice(0, 10)});
+  await town.add('notices', {
+    title: 'Festival moved',
+    body: 'It is now on Sunday.',
+    date: new Date().toISOString().slice(0, 10),
+  });
   await openEditor(page, town, 'push');
   await fill(page, {Title: 'New festival date'});
   await pick(page, 'Notice');
@@ -64,14 +85,23 @@ test('10. Push into inbox', async ({page, visitor, town}) => {
   await expect(message.getByText('New', {exact: true})).toHaveCount(0);
 });
 
-test('an editor builds a town from nothing, and a visitor sees each part as it was typed', async ({page, visitor, town}) => {
+test('an editor builds a town from nothing, and a visitor sees each part as it was typed', async ({
+  page,
+  visitor,
+  town,
+}) => {
   test.slow();
   await town.signIn();
   await openApp(page, town, 'settings');
   await press(page, 'Editor sign-in');
   await signIn(page);
 
-  async function publish(list: string, name: string, write: () => Promise<unknown>, hasPin = false) {
+  async function publish(
+    list: string,
+    name: string,
+    write: () => Promise<unknown>,
+    hasPin = false,
+  ) {
     await press(page, list);
     await press(page, /^New \w+$/);
     await write();
@@ -92,7 +122,12 @@ test('an editor builds a town from nothing, and a visitor sees each part as it w
     await press(page, 'Save');
 
     await publish('Spots', named('Gate'), async () => {
-      await fill(page, {Name: named('Gate'), Description: named('About'), Address: named('Street'), Latitude: '34.7, 138.5'});
+      await fill(page, {
+        Name: named('Gate'),
+        Description: named('About'),
+        Address: named('Street'),
+        Latitude: '34.7, 138.5',
+      });
       await pick(page, 'History');
       await chooseFiles(page, 'Add pictures', await picture('gate.png'));
       await expect(button(page, 'Remove Picture 1')).toBeVisible();
@@ -101,7 +136,14 @@ test('an editor builds a town from nothing, and a visitor sees each part as it w
     await press(page, 'Spots');
     await press(page, 'Import');
     const cell = `"${named('Diner').replaceAll('"', '""')}"`;
-    await chooseFiles(page, 'Choose a file', textFile('spots.csv', `name,category,lat,lng\n${cell},eating,34.705,138.5\n`));
+    await chooseFiles(
+      page,
+      'Choose a file',
+      textFile(
+        'spots.csv',
+        `name,category,lat,lng\n${cell},eating,34.705,138.5\n`,
+      ),
+    );
     await sees(page, named('Diner'));
     const publishAtOnce = page.getByRole('switch', {name: 'Publish new spots'});
     await publishAtOnce.click();
@@ -112,23 +154,51 @@ test('an editor builds a town from nothing, and a visitor sees each part as it w
 
     await publish('Courses', named('Stroll'), async () => {
       await fill(page, {Name: named('Stroll')});
-      await chooseFiles(page, 'Load a file', gpxFile({Track: [[34.7, 138.5, 0], [34.705, 138.5, 0]]}));
+      await chooseFiles(
+        page,
+        'Load a file',
+        gpxFile({
+          Track: [
+            [34.7, 138.5, 0],
+            [34.705, 138.5, 0],
+          ],
+        }),
+      );
       await sees(page, named('Diner'));
     });
-    const rally = {Name: named('Rally'), Prize: named('Towel'), 'Last day': '2099-01-01', 'Stamps needed for the prize': '2'};
-    await publish('Stamp rallies', rally.Name, () => fill(page, rally).then(() => chooseSpots(page, 'Gate', 'Diner')), true);
+    const rally = {
+      Name: named('Rally'),
+      Prize: named('Towel'),
+      'Last day': '2099-01-01',
+      'Stamps needed for the prize': '2',
+    };
+    await publish(
+      'Stamp rallies',
+      rally.Name,
+      () => fill(page, rally).then(() => chooseSpots(page, 'Gate', 'Diner')),
+      true,
+    );
     const writeCoupon = async () => {
-      await fill(page, {Title: named('Lunch'), Discount: named('10%'), 'Last day': '2099-01-01'});
+      await fill(page, {
+        Title: named('Lunch'),
+        Discount: named('10%'),
+        'Last day': '2099-01-01',
+      });
       await press(page, 'Shop: Choose');
       await pick(page, 'Diner');
     };
     await publish('Coupons', named('Lunch'), writeCoupon, true);
     await publish('Pamphlets', named('Leaflet'), async () => {
       await fill(page, {Title: named('Leaflet')});
-      await chooseFiles(page, 'Choose a PDF', {name: 'leaflet.pdf', buffer: japanesePdf('案内')});
+      await chooseFiles(page, 'Choose a PDF', {
+        name: 'leaflet.pdf',
+        buffer: japanesePdf('案内'),
+      });
       await sees(page, 'PDF attached');
     });
-    await publish('Notices', named('News'), () => fill(page, {Title: named('News'), Text: named('Details')}));
+    await publish('Notices', named('News'), () =>
+      fill(page, {Title: named('News'), Text: named('Details')}),
+    );
 
     await press(page, 'Access information');
     await fill(page, {'How to get here': `## By train\n\n${named('Ride')}`});
@@ -160,8 +230,15 @@ test('an editor builds a town from nothing, and a visitor sees each part as it w
     await visit('', 'Town', 'News');
     await visit('category/history');
     await open('Gate', 'About', 'Street');
-    const photo = visitor.locator('img[src*="/media/"]').filter({visible: true}).first();
-    await expect.poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
+    const photo = visitor
+      .locator('img[src*="/media/"]')
+      .filter({visible: true})
+      .first();
+    await expect
+      .poll(() =>
+        photo.evaluate((image: HTMLImageElement) => image.naturalWidth),
+      )
+      .toBeGreaterThan(0);
     await visit('category/eating', 'Diner');
     await visit('courses');
     await open('Stroll', 'Gate', 'Diner');

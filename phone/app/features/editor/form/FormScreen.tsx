@@ -1,6 +1,7 @@
 import type {Town} from '@town-guide/core/schemas/town';
 import {useState, type ReactNode} from 'react';
 import {FormProvider, type FieldValues} from 'react-hook-form';
+import {ScrollView, useWindowDimensions} from 'react-native';
 import {Button} from '../../../ui/Button';
 import {ScrollColumn} from '../../../ui/Screen';
 import {EditorFrame} from '../session/EditorFrame';
@@ -52,10 +53,19 @@ function OpenForm<Stored extends object, Draft extends FieldValues>({
     opened,
   );
   const [pressed, setPressed] = useState('');
+  const {height} = useWindowDimensions();
   const footer = (
     <>
-      <FailureBanner failure={failure} />
-      {snag && <SnagBanner snag={snag} />}
+      {(failure ?? snag) && (
+        // In large text a long message would leave no room for the form.
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={{maxHeight: height / 4}}>
+          <FailureBanner failure={failure} />
+          {snag && <SnagBanner snag={snag} />}
+        </ScrollView>
+      )}
       <SideBySide narrowest={130}>
         {buttons(stored).map(({label, send}, index, all) => (
           <Button

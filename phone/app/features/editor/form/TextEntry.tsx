@@ -1,5 +1,6 @@
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 import {TextField, type TextFieldProps} from '../../../ui/TextField';
 import {useEntry, type EntryProps} from './tools';
 
@@ -15,6 +16,9 @@ export const punctuationKeyboard = {
   ...verbatim,
   keyboardType: 'numbers-and-punctuation',
 } as const;
+/** An iPhone's phone pad has no hyphen. */
+export const phoneKeyboard =
+  Platform.OS === 'ios' ? punctuationKeyboard : ({inputMode: 'tel'} as const);
 export const fewLines = {multiline: true, style: {minHeight: 72}} as const;
 
 type Props<Draft extends FieldValues> = EntryProps<Draft, string> &

@@ -81,7 +81,7 @@ export function ItemRow({kind, item, redemptions, onOpen, onDelete}: Props) {
           <AppText variant="label" numberOfLines={2}>
             {nameOf(item)}
           </AppText>
-          <AppText variant="caption" numberOfLines={hasRoom ? 1 : 3}>
+          <AppText variant="caption" numberOfLines={2}>
             {summary}
           </AppText>
           <View style={styles.pills}>

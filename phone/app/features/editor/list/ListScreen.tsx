@@ -96,13 +96,12 @@ function ItemList({kind}: {kind: Kind}) {
             {kind === 'spots' && (
               <Button
                 look="plain"
-                icon="grid-outline"
+
                 label={t('editor.list.import')}
                 onPress={() => navigation.navigate('EditorImport')}
               />
             )}
             <Button
-              icon="add"
               label={t(`editor.new.${kind}`)}
               onPress={() => navigation.navigate('EditorForm', {kind})}
             />

@@ -7,7 +7,7 @@ import {EnglishPanel} from '../form/EnglishPanel';
 import {
   fewLines,
   linkKeyboard,
-  punctuationKeyboard,
+  phoneKeyboard,
   TextEntry,
   verbatim,
 } from '../form/TextEntry';
@@ -76,7 +76,7 @@ export function SpotFields() {
           name="phone"
           label={t('editorPlace.spot.phone')}
           hint={t('editorPlace.spot.phoneHint')}
-          {...punctuationKeyboard}
+          {...phoneKeyboard}
         />
         <TextEntry
           control={control}

@@ -15,6 +15,7 @@ export function PreviewPanel({
   const {t} = useTranslation();
   return (
     <Panel title={t('editorImport.preview')}>
+      <AppText variant="caption">{t('editorImport.notStored')}</AppText>
       <SideBySide narrowest={76}>
         {(['created', 'updated', 'unchanged'] as const).map(change => (
           <View key={change} style={styles.count}>
