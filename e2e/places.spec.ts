@@ -1,3 +1,4 @@
+import {writeFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
 import {enlargeText, expectAccessible} from './support/access';
 import {expect, goOffline, openApp, shownText, test} from './support/test';
@@ -179,6 +180,42 @@ test('with no base map, the map has named pins and a scale, and a cluster comes 
   await expect(page.getByRole('heading', {name: 'Shrine Bell'})).toBeVisible();
 });
 
+test('an imported base map is drawn, with its credit', async ({
+  page,
+  town,
+}, testInfo) => {
+  const lake = [
+    [137.9, 34.9],
+    [138.1, 34.9],
+    [138.1, 35.1],
+    [137.9, 35.1],
+    [137.9, 34.9],
+  ];
+  const features = [
+    {
+      type: 'Feature',
+      properties: {natural: 'water'},
+      geometry: {type: 'Polygon', coordinates: [lake]},
+    },
+  ];
+  const file = testInfo.outputPath('lake.geojson');
+  writeFileSync(file, JSON.stringify({type: 'FeatureCollection', features}));
+  town.run(['import', 'basemap', file, '--credit', '<i>Town survey</i>']);
+  await town.add('spots', shrine);
+  await openApp(page, town, 'map');
+
+  await expect(page.getByText('<i>Town survey</i>')).toBeVisible();
+  const middleColor = (canvas: HTMLCanvasElement) =>
+    canvas
+      .getContext('2d')
+      .getImageData(canvas.width / 2, canvas.height / 2, 1, 1)
+      .data.join();
+  const waterBlue = '179,216,238,255';
+  await expect
+    .poll(() => page.locator('canvas').evaluate(middleColor))
+    .toBe(waterBlue);
+});
+
 for (const large of [false, true]) {
   test(`the place screens are accessible${large ? ' at 320 pt with text at 200%' : ''}`, async ({
     page,
@@ -221,6 +258,8 @@ test("Yaizu's spreadsheet shows its 186 places, and Call dials the shop", async 
   ]);
   await openApp(page, town, 'search');
   await expect(shownText(page, /^186 places/)).toBeVisible();
+  await page.getByRole('radio', {name: 'Eating'}).click();
+  await expect(shownText(page, /^59 places/)).toBeVisible();
 
   await openApp(page, town, 'category/eating');
   await page.getByRole('searchbox').fill('すしみ');

@@ -6,16 +6,21 @@ const LAST_MINUTE = 24 * 60 - 1;
 
 /**
  * "Sat 6 Apr 10:00 – 16:00", on the town's clock. Times that only mark the
- * start or end of a day are left out. Null for an event with no dates.
+ * start or end of a day are left out. So are, in `brief`, the times of an
+ * event of several days. Null for an event with no dates.
  */
 export function formatEventDates(
   {eventStart, eventEnd}: Pick<Spot, 'eventStart' | 'eventEnd'>,
   timeZone: string,
   formatDay: (day: Day) => string,
+  length: 'brief' | 'full' = 'full',
 ): string | null {
   const [start, end] = [eventStart, eventEnd].map(instant =>
     instant ? townClock(Date.parse(instant), timeZone) : null,
   );
+  if (length === 'brief' && start && end && start.day !== end.day) {
+    return `${formatDay(start.day)} – ${formatDay(end.day)}`;
+  }
   const from = [
     start && formatDay(start.day),
     start && start.minutes > 0 && formatMinutes(start.minutes),

@@ -67,3 +67,15 @@ test.each([
     formatEventDates(event('fair', start, end), ZONE, day => day.slice(5)),
   ).toBe(expected);
 });
+
+test('in brief, only a one-day event keeps its times', () => {
+  const brief = (end: string) =>
+    formatEventDates(
+      event('fair', '03T10:00', end),
+      ZONE,
+      day => day.slice(5),
+      'brief',
+    );
+  expect(brief('05T16:00')).toBe('04-03 – 04-05');
+  expect(brief('03T16:00')).toBe('04-03 10:00 – 16:00');
+});

@@ -21,7 +21,7 @@ export const handoff = bilingual({
     share: '共有',
     apps: {line: 'LINE', twitter: 'X (Twitter)', facebook: 'Facebook'},
     otherApps: 'ほかのアプリ',
-    copyLink: 'リンクをコピー',
+    copyLink: 'URLコピー',
     copyNumber: '番号をコピー',
     copied: 'コピーしました',
     copyFailed: 'コピーできませんでした。文字を選択してコピーしてください。',

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radii, shadows, space} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {useNoPlacesTitle} from './NoPlaces';
-import type {Wish} from './usePlaces';
+import {isNarrowed, type Wish} from './usePlaces';
 
 type Props = {wish: Wish; found: number; mapped: number; unknownHours: number};
 
@@ -13,7 +13,9 @@ export function MapNotes({wish, found, mapped, unknownHours}: Props) {
   const nothing = useNoPlacesTitle(wish);
   const notes = [
     found === 0 && nothing,
-    found > mapped && t('places.unmapped', {count: found - mapped}),
+    found > mapped &&
+      (mapped === 0 || isNarrowed(wish)) &&
+      t('places.unmapped', {count: found - mapped}),
     unknownHours > 0 && t('places.unknownHours', {count: unknownHours}),
   ].filter(Boolean);
   return (

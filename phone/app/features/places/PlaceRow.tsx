@@ -21,7 +21,7 @@ type Props = {spot: Spot; onOpen: (id: string) => void};
 export const PlaceRow = memo(function Row({spot, onOpen}: Props) {
   const {t} = useTranslation();
   const language = useLanguage();
-  const dates = useEventDates(spot);
+  const dates = useEventDates(spot, 'brief');
   const stamp = useAppSelector(state => selectSpotStamp(state, spot.id));
   const teaser =
     textIn(language, spot, 'summary') || textIn(language, spot, 'address');

@@ -17,7 +17,7 @@ export function FactsSection({spot}: {spot: Spot}) {
   const {t} = useTranslation();
   const language = useLanguage();
   const {copy, openLink} = useHandoff();
-  const dates = useEventDates(spot);
+  const dates = useEventDates(spot, 'full');
   const hours = textIn(language, spot, 'hours');
   const address = textIn(language, spot, 'address');
   const {phone, webUrl} = spot;

@@ -4,11 +4,11 @@ import {selectToday} from '../../state/content/selectors';
 import {useAppSelector, useDates, useTown} from '../../state/hooks';
 
 /** An event's dates as text, with the year only where it is not this one. Null when it has none. */
-export function useEventDates(spot: Spot) {
+export function useEventDates(spot: Spot, length: 'brief' | 'full') {
   const dates = useDates();
   const {timeZone} = useTown();
   const thisYear = useAppSelector(state => selectToday(state).slice(0, 4));
-  return formatEventDates(spot, timeZone, day =>
-    dates.day(day, day.startsWith(thisYear) ? 'weekdayDate' : 'date'),
-  );
+  const formatDay = (day: string) =>
+    dates.day(day, day.startsWith(thisYear) ? 'weekdayDate' : 'date');
+  return formatEventDates(spot, timeZone, formatDay, length);
 }

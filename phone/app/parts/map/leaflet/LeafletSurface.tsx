@@ -125,5 +125,7 @@ const surfaceStyle = {
   inset: 0,
   zIndex: 0,
   background: MAP_GROUND,
+  // The scale's label has to fit its bar, whatever the browser's text size.
+  fontSize: 12,
 } as const;
 const stillStyle = {...surfaceStyle, pointerEvents: 'none'} as const;
