@@ -5,7 +5,7 @@ export const pamphlets = bilingual({
     title: 'Pamphlets',
     empty: 'No pamphlets yet',
     emptyHint: 'The town’s maps and brochures will appear here.',
-    save: 'Download for offline',
+    save: 'Save offline',
     pending: 'It will be kept once it has downloaded',
     saved: 'Saved on this device',
     savedShort: 'Saved',

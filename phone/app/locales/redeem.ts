@@ -42,7 +42,7 @@ export const redeem = bilingual({
     refusals: {
       ended: '期限切れです（{{day}}まで）。',
       coming: '期間外です（{{day}}から）。',
-      unearned: '景品交換にはスタンプが足りません。',
+      unearned: 'スタンプが足りません。',
     },
   },
 });

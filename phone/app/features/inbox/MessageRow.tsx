@@ -90,6 +90,9 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: space.xl,
+    // Inset, or its colour shows round the corners of a row at rest.
+    margin: 2,
+    borderRadius: radii.card,
     backgroundColor: colors.danger,
   },
 });

@@ -20,6 +20,10 @@ export function selectNoticePicture(state: RootState, notice: Notice) {
       return selectItem(state, 'spots', id)?.imageUrls[0];
     case 'course':
       return selectItem(state, 'courses', id)?.imageUrl;
+    case 'coupon': {
+      const shopId = selectItem(state, 'coupons', id)?.shopSpotId ?? '';
+      return selectItem(state, 'spots', shopId)?.imageUrls[0];
+    }
     default:
       return null;
   }

@@ -7,6 +7,7 @@ import {ContentScreen} from '../../parts/ContentScreen';
 import {useHandoff} from '../../parts/handoff/useHandoff';
 import {useAppSelector, useTown} from '../../state/hooks';
 import {colors, space} from '../../styles/tokens';
+import {useTextScale} from '../../styles/typography';
 import {Button} from '../../ui/Button';
 import {EmptyState} from '../../ui/EmptyState';
 import {IconButton} from '../../ui/IconButton';
@@ -14,11 +15,13 @@ import {Screen, ScrollColumn} from '../../ui/Screen';
 import {showToast} from '../../ui/Toasts';
 import {PageView} from './PageView';
 import type {PageControls, Whereabouts} from './types';
+import {useHistoryRepair} from './useHistoryRepair';
 
 export function WebsiteScreen() {
   const {t} = useTranslation();
   const {websiteUrl} = useTown();
   const online = useAppSelector(state => state.app.online);
+  useHistoryRepair();
   if (websiteUrl && online) {
     return <Browser key={websiteUrl} home={websiteUrl} />;
   }
@@ -59,6 +62,7 @@ function Browser({home}: {home: string}) {
   const page = useRef<PageControls>(null);
   const [at, setAt] = useState<Whereabouts>({url: home, canGoBack: false});
   const [failed, setFailed] = useState(false);
+  const isCramped = useTextScale() >= 1.5;
   const canGoBack = at.canGoBack && !failed;
 
   useFocusEffect(
@@ -77,6 +81,11 @@ function Browser({home}: {home: string}) {
     }, [canGoBack]),
   );
 
+  const toBrowser = {
+    icon: 'open-outline',
+    label: t('website.openInBrowser'),
+    onPress: () => openLink(isWebLink(at.url) ? at.url : home),
+  } as const;
   const reload = () => (failed ? setFailed(false) : page.current?.reload());
   return (
     <Screen
@@ -95,13 +104,11 @@ function Browser({home}: {home: string}) {
             label={t('website.reload')}
             onPress={reload}
           />
-          <Button
-            look="plain"
-            icon="open-outline"
-            label={t('website.openInBrowser')}
-            onPress={() => openLink(isWebLink(at.url) ? at.url : home)}
-            style={styles.open}
-          />
+          {isCramped ? (
+            <IconButton {...toBrowser} />
+          ) : (
+            <Button {...toBrowser} look="plain" style={styles.open} />
+          )}
         </View>
       }>
       {failed ? (
@@ -122,6 +129,11 @@ function Browser({home}: {home: string}) {
 }
 
 const styles = StyleSheet.create({
-  controls: {flexDirection: 'row', alignItems: 'center', gap: space.s},
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+    gap: space.s,
+  },
   open: {flex: 1},
 });

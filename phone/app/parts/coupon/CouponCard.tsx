@@ -10,6 +10,7 @@ import {useTextScale} from '../../styles/typography';
 import {AppText} from '../../ui/AppText';
 import {RowCard} from '../../ui/Card';
 import {Icon} from '../../ui/Icon';
+import {Picture} from '../../ui/Picture';
 
 /** A coupon that can be used today. It opens Redeem. */
 export function CouponCard({coupon}: {coupon: Coupon}) {
@@ -17,17 +18,20 @@ export function CouponCard({coupon}: {coupon: Coupon}) {
   const {navigate} = useNavigation();
   const language = useLanguage();
   const dates = useDates();
-  const hasRoomForStub = useTextScale() < 1.5;
+  const hasRoom = useTextScale() < 1.5;
   const shop = useAppSelector(state =>
     selectItem(state, 'spots', coupon.shopSpotId),
   );
   return (
     <RowCard
       onPress={() => navigate('Redeem', {kind: 'coupon', id: coupon.id})}>
-      {hasRoomForStub && (
-        <View style={styles.stub}>
-          <Icon name="ticket" size={28} color={colors.accent} />
-        </View>
+      {hasRoom && (
+        <Picture
+          url={shop?.imageUrls[0]}
+          size="list"
+          style={styles.picture}
+          standIn={<Icon name="ticket" size={28} color={colors.accent} />}
+        />
       )}
       <View style={styles.words}>
         <AppText variant="heading" color="accentText">
@@ -43,14 +47,13 @@ export function CouponCard({coupon}: {coupon: Coupon}) {
           {t('coupons.until', {day: dates.day(coupon.validTo)})}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={18} color={colors.outline} />
     </RowCard>
   );
 }
 
 const styles = StyleSheet.create({
-  stub: {
-    width: 64,
+  picture: {
+    width: 88,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

@@ -39,7 +39,9 @@ export const inboxSlice = createSlice({
   initialState,
   reducers: {
     pushesSorted(state, {payload}: PayloadAction<Sorted>) {
-      state.items.unshift(...payload.delivered);
+      state.items = [...payload.delivered, ...state.items].sort(
+        (a, b) => Date.parse(b.receivedAt) - Date.parse(a.receivedAt),
+      );
       state.waiting = payload.waiting;
       state.seenIds = payload.newIds
         .concat(state.seenIds ?? [])

@@ -58,9 +58,13 @@ const sortPushes =
     if (seenIds && !fresh.length && stillWaiting.length === waiting.length) {
       return;
     }
-    const receivedAt = new Date(now).toISOString();
     const delivered = judgedTo('deliver').map(push =>
-      inboxItemSchema.parse({...push, receivedAt, read: false}),
+      inboxItemSchema.parse({
+        ...push,
+        // "Tonight" in a message fetched days late must not read as today.
+        receivedAt: push.geofence ? new Date(now).toISOString() : push.sentAt,
+        read: false,
+      }),
     );
     const newIds = fresh.map(push => push.id);
     dispatch(pushesSorted({newIds, delivered, waiting: stillWaiting}));
