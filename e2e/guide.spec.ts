@@ -8,20 +8,22 @@ import {expect, goOffline, openApp, shownText, test} from './support/test';
 test('1. Empty app', async ({page, town}) => {
   await openApp(page, town);
   await expect(page.getByText('No information published yet')).toBeVisible();
+  const noPlaces = 'No places published yet';
   const emptyMessages = {
-    ...Object.fromEntries(
-      ['Events', 'Sightseeing', 'History', 'Shopping', 'Eating', 'Living'].map(
-        name => [name, /^No(thing)? /],
-      ),
-    ),
+    Events: 'No events coming up',
+    Sightseeing: noPlaces,
+    History: noPlaces,
+    Shopping: noPlaces,
+    Eating: noPlaces,
+    Living: noPlaces,
     Coupons: 'No coupons right now',
     Pamphlets: 'No pamphlets yet',
     Notices: 'No notices right now',
     Access: 'No access information yet',
     Website: 'No website has been set',
     'Notification Box': 'No notifications yet',
-    Walking: /^No .*courses/,
-    'Stamp Rally': /^No .*rall/,
+    Walking: 'No courses yet',
+    'Stamp Rally': 'No stamp rally is on at the moment',
   };
   for (const [name, message] of Object.entries(emptyMessages)) {
     await page.getByRole('button', {name, exact: true}).last().click();
