@@ -58,7 +58,7 @@ export function ContentScreen({
   );
 }
 
-/** A scrolling column with pull to refresh. A FlashList takes `useRefresh()` as props instead. */
+/** A scrolling column with pull to refresh. A LongList takes `useRefresh()` as props instead. */
 export function RefreshableColumn(props: ComponentProps<typeof ScrollColumn>) {
   return (
     <ScrollColumn

@@ -1,5 +1,5 @@
 import type {Category} from '@town-guide/core/schemas/spot';
-import {useCallback, useDeferredValue, useState} from 'react';
+import {startTransition, useCallback, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ContentScreen} from '../../parts/ContentScreen';
@@ -46,7 +46,12 @@ export function PlaceBrowser({
       title={
         isWholeTown ? titles[entrance] : (category ?? t('places.allPlaces'))
       }
-      actions={<ViewToggle onMap={wantsMap} onChange={setWantsMap} />}>
+      actions={
+        <ViewToggle
+          onMap={wantsMap}
+          onChange={next => startTransition(() => setWantsMap(next))}
+        />
+      }>
       <View style={styles.fill}>
         <View style={[styles.passThrough, onMap && styles.overMap]}>
           <View style={[columnStyle, styles.controls]}>

@@ -18,14 +18,10 @@ const eateries = [
   eatery('Shop Anago', {lat: 35.02, body: 'Better than crab'}),
 ];
 
-/** The list recycles its rows, so their order is where they are drawn, not where they are in the tree. */
-function listed() {
-  const topOf = node => node.props.style?.top ?? topOf(node.parent);
-  return screen
+const listed = () =>
+  screen
     .queryAllByText(/^Shop /)
-    .sort((a, b) => topOf(a) - topOf(b))
     .map(text => text.props.children.slice('Shop '.length));
-}
 
 let fixTime = 0;
 function standAt(point) {

@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {sortBySoonest} from '@town-guide/core/places/events';
 import type {FilteredPlaces} from '@town-guide/core/places/filter';
 import {sortByDistance, sortByName} from '@town-guide/core/places/sorting';
 import type {Spot} from '@town-guide/core/schemas/spot';
 import {memo, useCallback, useEffect, useMemo, useRef} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View, type FlatList} from 'react-native';
 import {LocationBanner} from '../../parts/LocationBanner';
 import {MapBanner, type MapTrouble} from '../../parts/map/MapMessage';
 import {useRefresh} from '../../parts/Refresh';
 import {useLanguage} from '../../state/hooks';
 import {space} from '../../styles/tokens';
+import {LongList} from '../../ui/LongList';
 import {columnStyle} from '../../ui/Screen';
 import {NoPlaces} from './NoPlaces';
 import {PlaceRow} from './PlaceRow';
@@ -25,10 +25,6 @@ type Props = {
   /** Set when the list stands in for the map. */
   mapTrouble: MapTrouble | null;
 };
-
-/** Left on, the list would chase its first row to wherever a new order puts it. */
-const KEEP_OFFSET = {disabled: true};
-const idOf = (spot: Spot) => spot.id;
 
 export const PlaceList = memo(function List({
   places,
@@ -53,7 +49,7 @@ export const PlaceList = memo(function List({
     [places, origin, language, bySoonest],
   );
 
-  const list = useRef<FlashListRef<Spot>>(null);
+  const list = useRef<FlatList<Spot>>(null);
   useEffect(
     () => list.current?.scrollToOffset({offset: 0, animated: false}),
     [wish],
@@ -66,12 +62,10 @@ export const PlaceList = memo(function List({
   );
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={spots}
-      keyExtractor={idOf}
       renderItem={renderRow}
-      maintainVisibleContentPosition={KEEP_OFFSET}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       onTouchStart={touch}

@@ -19,7 +19,6 @@ export function SharedPointSheet({spots, onOpen, onClose}: Props) {
       title={t('places.sharedPoint', {count: spots.length})}
       onClose={onClose}
       scroll={false}>
-      {/* Unlike FlashList, it takes its height from its rows, as a sheet needs. */}
       <FlatList
         data={sorted}
         renderItem={({item}) => <PlaceRow spot={item} onOpen={onOpen} />}
