@@ -56,22 +56,21 @@ test('a stop chosen on the map or in the list is marked in the other', async ({
   page,
   sampleTown,
 }) => {
+  const numberInList = (number: number) =>
+    page.getByRole('radio', {name: `Show stop ${number} on the map`});
   await openApp(page, sampleTown, 'courses/coast');
   await button(page, /^Stop 7:/).click();
-  const seventh = button(page, 'Show stop 7 on the map');
-  await expect(seventh).toHaveAttribute('aria-pressed', 'true');
+  const seventh = numberInList(7);
+  await expect(seventh).toBeChecked();
   await expect(seventh).toBeInViewport();
 
   await goOffline(page);
   const drawing = page.getByRole('img', {name: /^Drawing of the route/});
   const marked = drawing.locator('g:has(> circle[r="18"])');
-  await button(page, 'Show stop 2 on the map').click();
+  await numberInList(2).click();
   await expect(marked).toHaveText('2');
   await drawing.getByText('1', {exact: true}).click();
-  await expect(button(page, 'Show stop 1 on the map')).toHaveAttribute(
-    'aria-pressed',
-    'true',
-  );
+  await expect(numberInList(1)).toBeChecked();
 });
 
 test('the exported GPX file imports as the same line', async ({

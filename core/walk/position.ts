@@ -6,6 +6,8 @@ import {flatten, lineBetween, modulo, type Route} from './route';
 import type {Candidate, Position} from './state';
 
 const AT_START_M = 25;
+/** The first fix may come only after the walker has left the start. */
+const settingOff = {withinM: 120, afterM: 25};
 /** Crossing the line on the way to the start is not joining it. */
 const JOINING_M = 80;
 /** A place this far behind where a ring was joined still counts as the first. */
@@ -50,7 +52,12 @@ export function positionOf(
 
 export function hasJoined(route: Route, candidate: Candidate, offset: number) {
   const fromStart = Math.hypot(candidate.mark * route.step, offset);
-  const isStartingHere = !candidate.reversed && fromStart <= AT_START_M;
+  const isSettingOff =
+    candidate.mark > 0 &&
+    fromStart <= settingOff.withinM &&
+    candidate.made >= settingOff.afterM;
+  const isStartingHere =
+    !candidate.reversed && (fromStart <= AT_START_M || isSettingOff);
   return isStartingHere || candidate.made >= JOINING_M;
 }
 

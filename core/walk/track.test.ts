@@ -106,6 +106,12 @@ describe('leaving the route', () => {
   });
 });
 
+test('someone first located just past the start is not sent back to it', () => {
+  const guide = guideFor(shapes.straight);
+  const track = standAt(guide, [at(45, 0), at(60, 0), at(75, 0), at(90, 0)]);
+  expect(outlookOf(guide, track).aim?.kind).toBe('finish');
+});
+
 describe('finishing', () => {
   test.each(['loop', 'outAndBack', 'loopOnStem'] as const)(
     'coming to the start of %s along its last stretch begins the walk',

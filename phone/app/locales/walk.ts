@@ -9,7 +9,7 @@ export const walk = bilingual({
     nextStop: 'Next: stop {{number}} of {{total}}',
     lastStretch: 'Last stretch',
     theStart: 'The start',
-    joinHint: 'Join the route anywhere, or go to',
+    joinHint: 'You can also join on the way',
     offRoute: 'You have left the route',
     wayBack: 'The way back',
     wayBackIs: 'The route is {{distance}} to the {{direction}}.',

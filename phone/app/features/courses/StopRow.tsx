@@ -39,8 +39,8 @@ export function StopRow({
     <View style={[styles.row, selected && styles.selected]}>
       <Touchable
         aria-label={t('courses.showOnMap', {number})}
-        aria-pressed={selected}
-        accessibilityState={{selected}}
+        role="radio"
+        aria-checked={selected}
         disabled={!point}
         onPress={onSelect}
         style={styles.number}>

@@ -144,7 +144,7 @@ export function RouteDrawing({
               </G>
             ),
         )}
-        <ScaleAndNorth view={view} size={size} />
+
         {[...arrows, ...pins, ...walker]
           .sort((a, b) => layerOf(a) - layerOf(b))
           .map(pin => (
@@ -157,6 +157,7 @@ export function RouteDrawing({
               <DrawnPin {...pin} />
             </G>
           ))}
+        <ScaleAndNorth view={view} size={size} />
       </Svg>
     </View>
   );
