@@ -51,6 +51,8 @@ export const editorPlace = bilingual({
       onMap: 'Set on map',
       here: 'I am here',
       tap: 'Tap the map to put the pin there.',
+      noBaseMap:
+        'Taps work, but no streets are shown until an admin loads a base map.',
       lat: 'Latitude',
       lng: 'Longitude',
       paste:
@@ -170,6 +172,8 @@ export const editorPlace = bilingual({
       onMap: '地図で指定',
       here: '現在地にする',
       tap: '地図をタップするとピンが移動します。',
+      noBaseMap:
+        'タップで指定できますが、管理者が背景地図を読み込むまで道路は表示されません。',
       lat: '緯度',
       lng: '経度',
       paste:

@@ -2,6 +2,7 @@ import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Panel} from '../../../ui/Card';
 import {EnglishPanel} from '../form/EnglishPanel';
+import {HeadingEntry} from '../form/HeadingEntry';
 import {TextEntry} from '../form/TextEntry';
 import {PicturesPanel} from '../uploads/PicturesPanel';
 import type {CourseDraft} from './courseModel';
@@ -18,7 +19,7 @@ export function CourseFields() {
   return (
     <>
       <Panel>
-        <TextEntry control={control} name="name" required label={labels.name} />
+        <HeadingEntry name="name" />
         <TextEntry
           control={control}
           name="body"

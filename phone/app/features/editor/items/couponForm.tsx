@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Panel} from '../../../ui/Card';
 import {englishDraft, englishInput} from '../form/english';
 import {EnglishPanel} from '../form/EnglishPanel';
+import {HeadingEntry} from '../form/HeadingEntry';
 import {ItemEntry} from '../form/ItemEntry';
 import {readDay, today, type FormModel} from '../form/model';
 import {SwitchEntry} from '../form/SwitchEntry';
@@ -47,12 +48,7 @@ export function CouponFields() {
   return (
     <>
       <Panel>
-        <TextEntry
-          control={control}
-          name="title"
-          required
-          label={labels.title}
-        />
+        <HeadingEntry name="title" />
         <TextEntry
           control={control}
           name="discountText"

@@ -6,6 +6,7 @@ import {Panel} from '../../../ui/Card';
 import {DateEntry} from '../form/DateEntry';
 import {englishDraft, englishInput} from '../form/english';
 import {EnglishPanel} from '../form/EnglishPanel';
+import {HeadingEntry} from '../form/HeadingEntry';
 import {LinkEntry} from '../form/LinkEntry';
 import {readDay, today, type FormModel} from '../form/model';
 import {TextEntry} from '../form/TextEntry';
@@ -37,12 +38,7 @@ export function NoticeFields() {
   return (
     <>
       <Panel>
-        <TextEntry
-          control={control}
-          name="title"
-          required
-          label={labels.title}
-        />
+        <HeadingEntry name="title" />
         <TextEntry
           control={control}
           name="body"

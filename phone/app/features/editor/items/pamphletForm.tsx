@@ -10,9 +10,9 @@ import {Button} from '../../../ui/Button';
 import {Panel} from '../../../ui/Card';
 import {englishDraft, englishInput} from '../form/english';
 import {EnglishPanel} from '../form/EnglishPanel';
+import {HeadingEntry} from '../form/HeadingEntry';
 import {EntryFrame} from '../form/EntryFrame';
 import type {FormModel} from '../form/model';
-import {TextEntry} from '../form/TextEntry';
 import {useEntry} from '../form/tools';
 import {PicturesPanel} from '../uploads/PicturesPanel';
 import {UploadRows} from '../uploads/UploadRows';
@@ -82,17 +82,11 @@ function PdfPanel() {
 
 export function PamphletFields() {
   const {t} = useTranslation();
-  const {control} = useFormContext<PamphletDraft>();
   const labels = {title: t('editorForm.title')};
   return (
     <>
       <Panel>
-        <TextEntry
-          control={control}
-          name="title"
-          required
-          label={labels.title}
-        />
+        <HeadingEntry name="title" />
       </Panel>
       <PdfPanel />
       <PicturesPanel title={t('editorForm.pamphlet.cover')} />

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Panel} from '../../../ui/Card';
 import {englishDraft, englishInput} from '../form/english';
 import {EnglishPanel} from '../form/EnglishPanel';
+import {HeadingEntry} from '../form/HeadingEntry';
 import {readDay, readNumber, today, type FormModel} from '../form/model';
 import {SpotsEntry} from '../form/SpotsEntry';
 import {TextEntry} from '../form/TextEntry';
@@ -53,7 +54,7 @@ export function RallyFields() {
   return (
     <>
       <Panel>
-        <TextEntry control={control} name="name" required label={labels.name} />
+        <HeadingEntry name="name" />
         <TextEntry
           control={control}
           name="prizeName"

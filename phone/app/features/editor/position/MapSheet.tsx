@@ -1,11 +1,12 @@
 import {useState, type ComponentProps, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {TownMap} from '../../../parts/map/TownMap';
 import {space} from '../../../styles/tokens';
 import {AppText} from '../../../ui/AppText';
 import {Button} from '../../../ui/Button';
 import {Sheet} from '../../../ui/Sheet';
+import {useFormTools} from '../form/tools';
 
 type Props = ComponentProps<typeof TownMap> & {
   hint: string;
@@ -17,6 +18,9 @@ type Props = ComponentProps<typeof TownMap> & {
 export function MapSheet({hint, tools, onClose, camera, ...map}: Props) {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
+  const {town} = useFormTools();
+  // A phone has Google's map, but a browser draws only the town's own.
+  const isBlank = Platform.OS === 'web' && !town.baseMap;
   // The map must not move under the finger after each tap.
   const [firstCamera] = useState(camera);
   return (
@@ -24,7 +28,7 @@ export function MapSheet({hint, tools, onClose, camera, ...map}: Props) {
       <TownMap {...map} camera={firstCamera} style={[styles.map, {height}]} />
       <View style={styles.below}>
         <AppText variant="detail" center role="status">
-          {hint}
+          {isBlank ? t('editorPlace.position.noBaseMap') : hint}
         </AppText>
         {tools}
         <Button label={t('editor.done')} onPress={onClose} />

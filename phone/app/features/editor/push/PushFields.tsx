@@ -4,6 +4,7 @@ import {Banner} from '../../../ui/Banner';
 import {Panel} from '../../../ui/Card';
 import {ChipsEntry} from '../form/ChipsEntry';
 import {EnglishPanel} from '../form/EnglishPanel';
+import {HeadingEntry} from '../form/HeadingEntry';
 import {LinkEntry} from '../form/LinkEntry';
 import {SwitchEntry} from '../form/SwitchEntry';
 import {TextEntry} from '../form/TextEntry';
@@ -25,12 +26,7 @@ export function PushFields() {
     <>
       <Banner icon="time-outline" message={t('editorForm.push.late')} />
       <Panel>
-        <TextEntry
-          control={control}
-          name="title"
-          required
-          label={labels.title}
-        />
+        <HeadingEntry name="title" />
         <TextEntry
           control={control}
           name="body"

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Panel} from '../../../ui/Card';
 import {ChipsEntry} from '../form/ChipsEntry';
 import {EnglishPanel} from '../form/EnglishPanel';
+import {HeadingEntry} from '../form/HeadingEntry';
 import {
   fewLines,
   linkKeyboard,
@@ -33,7 +34,7 @@ export function SpotFields() {
   return (
     <>
       <Panel>
-        <TextEntry control={control} name="name" required label={labels.name} />
+        <HeadingEntry name="name" />
         <TextEntry
           control={control}
           name="reading"
