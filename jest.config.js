@@ -21,7 +21,6 @@ const nativePackages = [
   '(jest-)?react-native.*',
   '@react-native.*',
   '@react-navigation',
-  '@shopify',
   '@notifee',
   '@sentry',
   '@reduxjs',
