@@ -77,12 +77,13 @@ function CategoryChips({wish, onChange, onMap}: Omit<Props, 'withCategories'>) {
       animated: false,
     });
   const [first] = useState(wish.category);
+  const toReveal = first && wish.category === first ? first : undefined;
   return (
     <ChipStrip ref={strip} role="radiogroup" aria-label={t('places.category')}>
       {[null, ...categories].map(category => (
         <View
           key={category ?? 'all'}
-          onLayout={category && category === first ? reveal : undefined}>
+          onLayout={category === toReveal ? reveal : undefined}>
           <Chip
             role="radio"
             label={t(category ? `common.categories.${category}` : 'places.all')}
