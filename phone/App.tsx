@@ -2,10 +2,11 @@ import {Navigation} from './app/navigation/Navigation';
 import {Providers} from './app/providers/Providers';
 import {sharedRuntime} from './app/providers/sharedRuntime';
 
-export function App() {
+/** iOS hands over the link that opened the app: see SceneDelegate.swift. */
+export function App({launchUrl}: {launchUrl?: string}) {
   return (
     <Providers runtime={sharedRuntime()}>
-      <Navigation />
+      <Navigation launchUrl={launchUrl} />
     </Providers>
   );
 }

@@ -43,6 +43,17 @@ test('a link asked for before navigation is ready still opens', async () => {
   expect(await screen.findByText(gone)).toBeOnTheScreen();
 });
 
+test('a link that opens an app already started in the background is followed', async () => {
+  const app = await startApp();
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
+  await render(
+    <Providers runtime={Promise.resolve(app)}>
+      <Navigation launchUrl="townguide://app/spots/removed" />
+    </Providers>,
+  );
+  expect(await screen.findByText(gone)).toBeOnTheScreen();
+});
+
 test('only web addresses leave the app', async () => {
   const {store} = await renderApp();
   for (const linkId of ['intent://other.app', 'https://town.example/news']) {

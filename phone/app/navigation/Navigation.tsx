@@ -26,7 +26,7 @@ const theme = {
   colors: {...DefaultTheme.colors, background: colors.white},
 };
 
-export function Navigation() {
+export function Navigation({launchUrl}: {launchUrl?: string}) {
   const dispatch = useAppDispatch();
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [ready, setReady] = useState(false);
@@ -44,7 +44,9 @@ export function Navigation() {
   return (
     <NavigationContainer
       ref={navigation}
-      linking={linking}
+      linking={
+        launchUrl ? {...linking, getInitialURL: () => launchUrl} : linking
+      }
       theme={theme}
       onReady={() => setReady(true)}>
       <ScreenBarContext value={walkBar}>
