@@ -2,14 +2,13 @@ import {z} from 'zod';
 import {isStoredMedia} from '../media';
 import {rule, type RuleName} from './messages';
 
-/** Ids are database keys, and neither database can hold a NUL in one. */
 /** A message given to the string itself would also replace those of its length limits. */
 export const anyText = z.string({
   error: ({code}) => (code === 'invalid_type' ? 'required' : undefined),
 });
 
-export const id = z
-  .string(rule('required'))
+/** Ids are database keys, and neither database can hold a NUL in one. */
+export const id = anyText
   .min(1, rule('required'))
   .max(64)
   .refine(value => !value.includes('\0'), rule('invalid'));

@@ -1,12 +1,9 @@
 import type {Rally} from '@town-guide/core/schemas/rally';
-import type {Spot} from '@town-guide/core/schemas/spot';
+import {canBeStamped} from '@town-guide/core/stamps/canBeStamped';
 import {townDay} from '@town-guide/core/time/townTime';
 import type {Queries} from '../database/database';
 import {Refusal} from '../refusal';
 import {findItems, listItems, readTown} from './read';
-
-export const canBeStamped = (spot: Spot) =>
-  spot.lat !== null || spot.beaconId !== null;
 
 type RallyTerms = Pick<
   Rally,

@@ -3,6 +3,7 @@ import {
   id as idSchema,
   type ContentLink,
 } from '@town-guide/core/schemas/fields';
+import {linkedKinds} from '@town-guide/core/schemas/linkedKinds';
 import type {Queries} from '../database/database';
 import {invalidField} from '../refusal';
 import {findItems} from './read';
@@ -25,15 +26,6 @@ export async function requireItems<K extends Kind>(
   }
   return [...found.values()];
 }
-
-const linkedKinds = {
-  spot: 'spots',
-  course: 'courses',
-  coupon: 'coupons',
-  rally: 'rallies',
-  notice: 'notices',
-  pamphlet: 'pamphlets',
-} as const;
 
 /** The item a notice or push opens, if it opens one. */
 export async function requireLinkTarget(

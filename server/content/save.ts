@@ -1,10 +1,11 @@
 import {randomBytes} from 'node:crypto';
 import {hashPin} from '@town-guide/core/redemption/staffPin';
 import type {Inputs, Items, Kind} from '@town-guide/core/schemas/content';
+import {canBeStamped} from '@town-guide/core/stamps/canBeStamped';
 import type {Queries} from '../database/database';
 import {invalidField, notFound, Refusal} from '../refusal';
 import type {ContentEdit, ItemFields} from './edit';
-import {canBeStamped, isOutOfReach} from './rallyRules';
+import {isOutOfReach} from './rallyRules';
 import {findItem} from './read';
 import {requireItems, requireLinkTarget} from './references';
 import {dropUsesOf} from './spotUses';

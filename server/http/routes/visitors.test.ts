@@ -18,7 +18,7 @@ test('a profile is replaced and deleted by its own device alone', async () => {
   expect(stored).toContain('token');
   expect(stored).not.toMatch(new RegExp(`Me|lat|${mine}`));
 
-  for (const _repeat of [1, 2]) {
+  for (let repeat = 0; repeat < 2; repeat++) {
     const answer = await visit('DELETE', '/profile', {deviceId: mine});
     expect(answer.statusCode).toBe(204);
   }

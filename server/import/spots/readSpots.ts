@@ -35,7 +35,7 @@ export type ReadOptions = {
 };
 
 const FOOTNOTE =
-  /^(?:[合総小]?計$|totals?$|[※*#]|[(（]?注[)）:：\d]|(?:出典|資料|source|notes?)[:：])/i;
+  /^(?:[^\p{L}\p{N}]+$|[合総小]?計$|totals?$|[※*#]|[(（]?注[)）:：\d]|(?:出典|資料|source|notes?)[:：])/iu;
 
 const SIGNS_OF_A_PLACE = [
   'address',

@@ -1,0 +1,291 @@
+import {limits} from '@town-guide/core/limits';
+import Encoding from 'encoding-japanese';
+import Papa from 'papaparse';
+import {townForEachTest} from '../../testing/testTown';
+import {spotImporter, workbook} from '../testing/importing';
+
+const town = townForEachTest();
+const upload = spotImporter(town);
+const preview = (file, options = {}) =>
+  upload(file, {dryRun: true, ...options});
+
+const header = ['名称', '区分1', '住所', '緯度', '経度', '電話番号'];
+const rows = [
+  ['浜の食堂', 'お食事', '見本市浜町1-2', 34.861, 138.321, '(054)000-1111　'],
+  ['岬神社', '神社', '見本市岬3', 34.872, 138.332, 'なし'],
+];
+const clean = [
+  {
+    name: '浜の食堂',
+    category: 'eating',
+    address: '見本市浜町1-2',
+    lat: 34.861,
+    lng: 138.321,
+    phone: '054-000-1111',
+  },
+  {
+    name: '岬神社',
+    category: 'history',
+    address: '見本市岬3',
+    lat: 34.872,
+    lng: 138.332,
+    phone: null,
+  },
+];
+const csv = (grid = [header, ...rows], delimiter = ',') =>
+  Papa.unparse(grid, {delimiter});
+const onePoint = ([name, category, address, lat, lng, phone]) => ({
+  type: 'Feature',
+  properties: {name, category, address, phone},
+  geometry: {type: 'Point', coordinates: [lng, lat]},
+});
+
+test.each([
+  ['UTF-8', csv()],
+  ['UTF-8 with a byte-order mark', `\uFEFF${csv()}`],
+  [
+    'Shift_JIS',
+    Buffer.from(
+      Encoding.convert(csv(), {to: 'SJIS', from: 'UNICODE', type: 'array'}),
+    ),
+  ],
+  ['UTF-16 with tabs', Buffer.from(`\uFEFF${csv(undefined, '\t')}`, 'utf16le')],
+  ['semicolons and decimal commas', csv(undefined, ';').replaceAll('.', ',')],
+  [
+    'a title and empty rows',
+    csv([
+      ['観光施設一覧, 令和12年'],
+      [],
+      header,
+      rows[0],
+      ['', ''],
+      rows[1],
+      [],
+    ]),
+  ],
+  [
+    'unnamed columns',
+    csv([header, ...rows].map((cells, row) => [row || '', ...cells, ''])),
+  ],
+  [
+    'columns in another order',
+    csv([header, ...rows].map(cells => cells.toReversed())),
+  ],
+  [
+    'the newer national header',
+    csv([header.with(2, '所在地_連結表記'), ...rows]),
+  ],
+  [
+    'English headings in any case',
+    csv([['NAME', 'Category', ' address ', 'Latitude', 'LON', 'Tel'], ...rows]),
+  ],
+  [
+    'both coordinates in one cell',
+    csv([
+      header.toSpliced(3, 2, '緯度経度'),
+      ...rows.map(cells => cells.toSpliced(3, 2, `${cells[3]}, ${cells[4]}`)),
+    ]),
+  ],
+  ['XLSX', workbook([['Title'], header, ...rows])],
+  [
+    'GeoJSON',
+    JSON.stringify({type: 'FeatureCollection', features: rows.map(onePoint)}),
+  ],
+])('%s reads as the clean file does', async (_, file) => {
+  expect(await preview(file)).toMatchObject({spots: clean, problems: []});
+});
+
+test('common labels map to the six categories', async () => {
+  const labels = {
+    お食事: 'eating',
+    お買い物: 'shopping',
+    '体験・見どころ': 'sightseeing',
+    宿泊: 'sightseeing',
+    日帰り温泉: 'sightseeing',
+    スポーツ: 'sightseeing',
+    神社: 'history',
+    寺院: 'history',
+    史跡: 'history',
+    文化財: 'history',
+    LIVING: 'living',
+  };
+  const {spots, problems} = await preview(
+    csv([
+      ['名称', '分類'],
+      ...Object.keys(labels).map(label => [`${label}の場所`, label]),
+    ]),
+  );
+  expect(spots.map(spot => spot.category)).toEqual(Object.values(labels));
+  expect(problems).toEqual([]);
+});
+
+test('the chosen category serves only rows that have none of their own', async () => {
+  const file = '名称,分類\n甲,お食事\n乙,その他';
+  expect(await preview(file, {category: 'living'})).toMatchObject({
+    spots: [{category: 'eating'}, {category: 'living'}],
+    problems: [],
+  });
+  expect(await preview(file)).toMatchObject({
+    spots: [{}, {category: 'sightseeing'}],
+    problems: [{row: 3, field: 'category'}],
+  });
+});
+
+test.each([
+  ['0,0', {3: 0, 4: 0}, {lat: null}, 'lat', 'unknown'],
+  [
+    'a point far from the rest',
+    {3: 43.06, 4: 141.35},
+    {lat: null, lng: null},
+    'lat',
+    'radius',
+  ],
+  [
+    'swapped coordinates',
+    {3: 138.3, 4: 34.8},
+    {lat: 34.8, lng: 138.3},
+    'lat',
+    'swapped',
+  ],
+  [
+    'two phone numbers',
+    {5: '054-000-1111/054-000-2222'},
+    {phone: '054-000-1111'},
+    'phone',
+    'more than one',
+  ],
+  [
+    'hours in the phone cell',
+    {5: '9:00～17:00'},
+    {phone: null},
+    'phone',
+    'not a whole phone number',
+  ],
+  [
+    'a place listed twice',
+    {...rows[0]},
+    {name: '浜の食堂'},
+    'name',
+    'duplicate of row 2',
+  ],
+])(
+  '%s is reported with its row and cause',
+  async (_, cells, spot, field, cause) => {
+    const row = Object.assign(
+      ['丘の茶屋', 'お食事', '', 34.865, 138.325, ''],
+      cells,
+    );
+    const {spots, problems} = await preview(csv([header, ...rows, row]));
+    expect(spots).toMatchObject([...clean, spot]);
+    expect(problems).toEqual([
+      {row: 4, field, message: expect.stringContaining(cause)},
+    ]);
+  },
+);
+
+test('a row that is left out is named', async () => {
+  const {spots, problems} = await preview(
+    csv([header, ['', 'お食事', '浜町9'], ...rows, ['合計', '2'], ['-----']]),
+  );
+  expect(spots).toHaveLength(2);
+  expect(problems.map(problem => problem.row)).toEqual([2, 5, 6]);
+});
+
+test('line breaks, picture links with raw Japanese, and formulas stay whole', async () => {
+  const {spots} = await preview(
+    csv([
+      ['名称', '説明', '画像'],
+      ['=1+1', '一行目\r\n"二行目"', 'https://photos.example/写真.jpg'],
+    ]),
+  );
+  expect(spots[0]).toMatchObject({name: '=1+1', body: '一行目\n"二行目"'});
+  expect(spots[0].imageUrls.map(decodeURI)).toEqual([
+    'https://photos.example/写真.jpg',
+  ]);
+});
+
+test('hours keep their words, and give a schedule only when understood whole', async () => {
+  const {spots} = await preview(
+    '名称,営業時間,休業日\n甲,11:00?13:30,水曜\n乙,11:00～13:30,不定休',
+  );
+  expect(spots[0].schedule.days.slice(2, 4)).toEqual([
+    [{opens: 660, closes: 810}],
+    [],
+  ]);
+  expect(spots[1]).toMatchObject({
+    hours: '11:00～13:30\n休業日: 不定休',
+    schedule: null,
+  });
+});
+
+test.each([
+  '2030-04-13',
+  '2030/4/13',
+  '２０３０年４月１３日（土）',
+  '令和12年4月13日',
+  '20300413',
+  '13/4/2030',
+  '"April 13, 2030"',
+  '47586',
+])('an event on %s lasts that day in the town', async date => {
+  const {spots, problems} = await preview(`イベント名,開始日\n朝市,${date}`);
+  expect(spots).toMatchObject([
+    {
+      category: 'event',
+      eventStart: '2030-04-12T15:00:00.000Z',
+      eventEnd: '2030-04-13T14:59:59.999Z',
+    },
+  ]);
+  expect(problems).toEqual([]);
+});
+
+test('dates and times in columns of their own are joined, and a series is reported', async () => {
+  const {spots, problems} = await preview(
+    'イベント名,開始日,終了日,開始時間,終了時間,開始日時特記事項\n祭り,2030-04-13,2030-04-14,10:00,16:00,\n教室,2030-04-13,,,,4月13日～6月8日（全9回）',
+  );
+  expect(spots[0]).toMatchObject({
+    eventStart: '2030-04-13T01:00:00.000Z',
+    eventEnd: '2030-04-14T07:00:00.000Z',
+  });
+  expect(problems).toEqual([
+    {row: 3, field: 'eventEnd', message: expect.stringContaining('2030-06-08')},
+  ]);
+});
+
+test('columns that cannot be guessed are asked for, and then used', async () => {
+  const file = 'item4,item8\n古い蔵,白壁の蔵です。';
+  expect((await upload(file)).message).toContain('--map name=COLUMN');
+  expect(
+    (await preview(file, {map: {name: 'item4', body: 'item8'}})).spots,
+  ).toMatchObject([{name: '古い蔵', body: '白壁の蔵です。'}]);
+});
+
+test.each([
+  ['an empty file', '', 400, 'no rows'],
+  ['a PDF', '%PDF-1.7', 400, 'not CSV, XLSX or JSON'],
+  [
+    'a cut-off workbook',
+    workbook([header, ...rows]).slice(0, 200),
+    400,
+    'damaged workbook',
+  ],
+  ['cut-off JSON', '{"features": [{', 400, 'not valid JSON'],
+  ['an open quote', '名称,説明\n甲,よい\n乙,"閉じない\n丙,よい', 400, 'Row 3'],
+  ['an ambiguous date', 'イベント名,開始日\n朝市,3/4/2030', 400, 'YYYY-MM-DD'],
+  [
+    'too many rows',
+    `名称\n${'甲\n'.repeat(limits.importRows + 1)}`,
+    413,
+    '50,000 rows',
+  ],
+  ['too many bytes', Buffer.alloc(limits.importBytes + 1, 'a'), 413, '20 MB'],
+])(
+  '%s is refused with its cause, and stores nothing',
+  async (_, file, status, cause) => {
+    expect(await upload(file)).toMatchObject({
+      status,
+      message: expect.stringContaining(cause),
+    });
+    expect((await town.call('GET', '/editor/spots')).json()).toEqual([]);
+  },
+);
