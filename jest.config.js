@@ -41,7 +41,13 @@ module.exports = {
       // Looking Math up through Jest's sandbox slows numeric code several times over.
       sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/{core,server,demo,scripts}/**/*.test.ts'],
-      transform: {'\\.[cm]?[jt]s$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+      transform: {
+        '\\.mts$': [
+          '@swc/jest',
+          {jsc: {target: 'es2022', parser: {syntax: 'typescript'}}},
+        ],
+        '\\.[cm]?[jt]s$': ['@swc/jest', {jsc: {target: 'es2022'}}],
+      },
       transformIgnorePatterns: transformOnly(esModules),
     },
     {
