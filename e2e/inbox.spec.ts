@@ -5,7 +5,7 @@ test.use({permissions: ['notifications']});
 
 const send = (town, push) => town.call('POST', '/editor/pushes', push);
 
-test('10. Push into inbox', async ({page, town}) => {
+test('a push is new in the box until it is opened', async ({page, town}) => {
   await page.clock.install();
   const firstFeed = page.waitForResponse('**/pushes/recent');
   await openApp(page, town);

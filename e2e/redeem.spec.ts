@@ -137,3 +137,18 @@ test('a redemption made offline, then a kill and a lost answer, is counted once'
   expect((await repeated).status()).toBe(204);
   expect(await counts()).toEqual({[coupon.id]: 1});
 });
+
+test('a coupon used in one tab is used in the other', async ({
+  page,
+  town,
+  context,
+}) => {
+  const coupon = await addCoupon(town);
+  const other = await context.newPage();
+  for (const tab of [other, page]) {
+    await openApp(tab, town, `redeem/coupon/${coupon.id}`);
+    await expect(tab.getByLabel('Staff PIN')).toBeVisible();
+  }
+  await enterPin(page, STAFF_PIN);
+  await expect(other.getByRole('button', {name: 'Redeemed'})).toBeDisabled();
+});

@@ -18,7 +18,6 @@ import {deliverOutbox} from './outbox';
 import {pollForPushes} from './inbox/polling';
 import {receivePushes} from './inbox/receiving';
 import {keepPdfs} from './pamphlets/keepPdfs';
-import {followOtherTabs} from './stamps/otherTabs';
 import {simulateVisits} from './stamps/simulatedVisit';
 import type {Effect} from './store';
 import {alertWalker} from './walk/alerts';
@@ -43,7 +42,6 @@ export const effects: Effect[] = [
   alertWalker,
   playSimulatedWalk,
   simulateVisits,
-  followOtherTabs,
   alertNearby,
   warnOfLostLocation,
   openTappedNotifications,

@@ -1,4 +1,9 @@
-import {combineSlices} from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  createAction,
+  type Reducer,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import {contentSlice, keptContent} from './content/contentSlice';
 import {keptLastSync, lastSyncSlice, syncSlice} from './content/syncSlices';
 import {keptLanguage, languageSlice} from './language';
@@ -31,7 +36,7 @@ import {
   walkSlice,
 } from './walk/slices';
 
-export const rootReducer = combineSlices(
+const combined = combineSlices(
   appSlice,
   contentSlice,
   lastSyncSlice,
@@ -53,7 +58,21 @@ export const rootReducer = combineSlices(
   pinLockSlice,
   languageSlice,
 );
-export type RootState = ReturnType<typeof rootReducer>;
+export type RootState = ReturnType<typeof combined>;
+
+/** Another browser tab has stored newer values. */
+export const slicesReplaced =
+  createAction<Partial<RootState>>('slices/replaced');
+
+export const rootReducer: Reducer<
+  RootState,
+  UnknownAction,
+  Partial<RootState>
+> = (state, action) =>
+  combined(
+    slicesReplaced.match(action) ? {...state, ...action.payload} : state,
+    action,
+  );
 
 /** The slices that outlive the app, each stored under its name. */
 export const keptSlices = {

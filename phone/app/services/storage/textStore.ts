@@ -2,4 +2,6 @@
 export type TextStore = {
   read(name: string): Promise<string | null>;
   write(name: string, text: string): Promise<void>;
+  /** Tells of writes by the app in another browser tab. */
+  watch?(onWrite: (name: string, text: string) => void): () => void;
 };

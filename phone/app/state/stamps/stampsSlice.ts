@@ -14,11 +14,10 @@ export const stampsSlice = createSlice({
     stampsCollected(state, {payload}: PayloadAction<Stamp[]>) {
       state.push(...payload);
     },
-    stampsReloaded: (_, {payload}: PayloadAction<Stamp[]>) => payload,
   },
   extraReducers: builder => builder.addCase(dataDeleted, () => []),
 });
-export const {stampsCollected, stampsReloaded} = stampsSlice.actions;
+export const {stampsCollected} = stampsSlice.actions;
 
 export const collectStamps =
   (found: Stamp[]): AppThunk =>

@@ -37,6 +37,19 @@ export class Shelf {
     return undefined;
   }
 
+  /** Takes over what another tab wrote, which this one would otherwise write over. */
+  adopt(text: string) {
+    const opened = open(this.kept, text);
+    if (opened.outcome === 'newer') {
+      this.lock();
+    }
+    if (opened.outcome !== 'whole' || !this.saved) {
+      return undefined;
+    }
+    this.startFrom(opened.value);
+    return opened.value;
+  }
+
   startFrom(value: unknown) {
     this.onDisk = this.latest = value;
   }

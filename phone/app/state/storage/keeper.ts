@@ -1,5 +1,11 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
 import type {Services} from '../../services/services';
-import {keptSlices, type KeptName, type RootState} from '../slices';
+import {
+  keptSlices,
+  slicesReplaced,
+  type KeptName,
+  type RootState,
+} from '../slices';
 import type {Kept} from './kept';
 import {Shelf} from './Shelf';
 
@@ -57,6 +63,7 @@ export async function openKeeper(services: Services) {
     follow(
       store: {
         getState(): RootState;
+        dispatch(action: UnknownAction): unknown;
         subscribe(listener: () => void): () => void;
       },
       report: (trouble: StorageTrouble) => void,
@@ -71,8 +78,15 @@ export async function openKeeper(services: Services) {
           }
         }),
       );
+      const unwatch = services.values.watch?.((name, text) => {
+        const value = shelves.get(name as KeptName)?.adopt(text);
+        if (value !== undefined) {
+          store.dispatch(slicesReplaced({[name]: value}));
+        }
+      });
       return () => {
         unsubscribe();
+        unwatch?.();
         clearTimeout(retryTimer);
       };
     },
