@@ -60,7 +60,7 @@ test('backup and restore run beside a server, which shows the result', async () 
   );
 });
 
-test('SIGTERM lets a save in flight finish, then exits cleanly', async () => {
+test('SIGTERM, even repeated, lets a save in flight finish, then exits cleanly', async () => {
   const server = await start(town.location);
   const save = request(`${server.address}/editor/spots`, {
     method: 'POST',
@@ -72,7 +72,10 @@ test('SIGTERM lets a save in flight finish, then exits cleanly', async () => {
   });
   await once(save, 'continue');
   const stopped = server.stop();
-  await sleep(200);
+  await sleep(100);
+  void server.stop('SIGINT');
+  void server.stop();
+  await sleep(100);
   save.end(JSON.stringify(aSpot()));
   const [answer] = await once(save, 'response');
   expect(answer.resume().statusCode).toBe(201);

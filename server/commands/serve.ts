@@ -1,4 +1,3 @@
-import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
 import {createApp} from '../http/app';
 import {readSettings, type Settings} from '../settings';
@@ -6,6 +5,11 @@ import {withTownData, type TownData} from '../townData';
 
 /** How long requests in flight may take to finish after a signal. */
 const GRACE_MS = 10_000;
+
+// Heard from the start, and more than once: npm passes on a Ctrl-C that the terminal has also sent.
+const stopped = new Promise(resolve => {
+  process.on('SIGTERM', resolve).on('SIGINT', resolve);
+});
 
 /** Serves until SIGTERM or SIGINT. `onListening` answers lines to print under the address. */
 export async function serveUntilStopped(
@@ -16,10 +20,6 @@ export async function serveUntilStopped(
   // The bundled command sits beside the built app.
   const webFolder = fileURLToPath(new URL('web', import.meta.url));
   const app = createApp(data, {...settings, webFolder});
-  const stopped = Promise.race([
-    once(process, 'SIGTERM'),
-    once(process, 'SIGINT'),
-  ]);
   const {port, host} = settings;
   const address = await app.listen({port, host, backlog: 4096});
   const notes = (await onListening?.(address)) ?? [];

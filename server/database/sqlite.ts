@@ -1,3 +1,4 @@
+import {appendFileSync, existsSync} from 'node:fs';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {
   CompiledQuery,
@@ -101,6 +102,10 @@ class WriterDriver extends SqliteDriver {
 
 /** Reads have their own connection, so they go on during a long import. */
 export function openSqlite(file: string): Database {
+  if (!existsSync(file)) {
+    // Private even in a folder that is not. SQLite gives its log the same mode.
+    appendFileSync(file, '', {mode: 0o600});
+  }
   const writing = {
     database: connect(
       file,
