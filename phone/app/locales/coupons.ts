@@ -19,7 +19,7 @@ export const coupons = bilingual({
     history: '履歴',
     until: '{{day}}まで有効',
     empty: 'いま使えるクーポンはありません',
-    emptyHint: 'まちのお店のクーポンが、ここに表示されます。',
+    emptyHint: 'まちのお店のクーポンが、\nここに表示されます。',
     noHistory: '利用済み・期限切れのクーポンはありません',
     used: '{{time}} 利用済み',
     ended: '{{day}} 期限切れ',

@@ -24,7 +24,7 @@ export const notices = bilingual({
     current: '新着',
     archive: '過去のお知らせ',
     empty: 'お知らせはありません',
-    emptyHint: 'まちからのお知らせが、ここに表示されます。',
+    emptyHint: 'まちからのお知らせが、\nここに表示されます。',
     noArchive: '過去のお知らせはありません',
     noArchiveHint: '180日を過ぎたお知らせは、ここに移ります。',
     links: {
@@ -49,7 +49,7 @@ export const access = bilingual({
   ja: {
     title: 'アクセス',
     empty: 'アクセス情報はまだありません',
-    emptyHint: '電車・車・バスでの行き方が、ここに表示されます。',
+    emptyHint: '電車・車・バスでの行き方が、\nここに表示されます。',
     centre: 'まちの中心部',
   },
 });

@@ -12,7 +12,7 @@ export const inbox = bilingual({
   ja: {
     title: '通知ボックス',
     empty: '通知はまだありません',
-    emptyHint: 'まちから届いたメッセージが、ここに残ります。',
+    emptyHint: 'まちから届いたメッセージが、\nここに残ります。',
     new: 'New',
     markAllRead: 'すべて既読にする',
     deleteOne: '「{{title}}」を削除',

@@ -26,7 +26,7 @@ export const pamphlets = bilingual({
   ja: {
     title: 'パンフレット',
     empty: 'パンフレットはまだありません',
-    emptyHint: 'まちの地図やガイドが、ここに表示されます。',
+    emptyHint: 'まちの地図やガイドが、\nここに表示されます。',
     save: 'オフライン用に保存',
     pending: 'ダウンロードが終わると保存されます',
     saved: 'この端末に保存済み',

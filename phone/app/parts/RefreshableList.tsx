@@ -1,5 +1,6 @@
-import {FlatList, StyleSheet, type FlatListProps} from 'react-native';
+import {StyleSheet, type FlatListProps} from 'react-native';
 import {space} from '../styles/tokens';
+import {LongList} from '../ui/LongList';
 import {columnStyle} from '../ui/Screen';
 import {useRefresh} from './Refresh';
 
@@ -8,7 +9,7 @@ export function RefreshableList<Item extends {id: string}>(
   props: FlatListProps<Item>,
 ) {
   return (
-    <FlatList
+    <LongList
       tabIndex={0}
       contentContainerStyle={[columnStyle, styles.list]}
       {...useRefresh()}

@@ -7,10 +7,11 @@ import {useHandoff} from '../../parts/handoff/useHandoff';
 import {useAppDispatch, useAppSelector} from '../../state/hooks';
 import type {PamphletCopy} from '../../state/pamphlets/selectors';
 import {pdfForgotten} from '../../state/pamphlets/slices';
-import {colors, radii, space} from '../../styles/tokens';
+import {space} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
 import {EmptyState} from '../../ui/EmptyState';
+import {ProgressBar} from '../../ui/ProgressBar';
 import {ScrollColumn} from '../../ui/Screen';
 
 type Props = {pamphlet: Pamphlet; copy: PamphletCopy};
@@ -58,21 +59,11 @@ export function DownloadState({pamphlet, copy: {name, file}}: Props) {
 
 function Progress({bytes, total}: {bytes: number; total: number}) {
   const {t} = useTranslation();
-  const percent = total && Math.min(100, Math.round((100 * bytes) / total));
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('pamphlets.downloading')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.progress}>
+    <View style={styles.progress}>
       <AppText variant="label">{t('pamphlets.downloading')}</AppText>
       {total > 0 && (
-        <View style={styles.track}>
-          <View style={[styles.bar, {width: `${percent}%`}]} />
-        </View>
+        <ProgressBar label={t('pamphlets.downloading')} share={bytes / total} />
       )}
       <AppText variant="detail">
         {formatBytes(bytes)}
@@ -88,12 +79,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.s,
+    padding: space.xxl,
   },
-  track: {
-    width: 220,
-    overflow: 'hidden',
-    borderRadius: radii.pill,
-    backgroundColor: colors.rule,
-  },
-  bar: {height: 8, backgroundColor: colors.accent},
 });

@@ -9,7 +9,8 @@ import {
   selectCourseStamps,
   selectStampsOnWalk,
 } from '../../state/walk/selectors';
-import {colors, space} from '../../styles/tokens';
+import {space} from '../../styles/tokens';
+import {ProgressBar} from '../../ui/ProgressBar';
 import {Figures} from './Figures';
 
 export function WalkProgress({
@@ -25,23 +26,13 @@ export function WalkProgress({
     shallowEqual,
   );
   const onWalk = useAppSelector(selectStampsOnWalk);
-  const percent = Math.round(share * 100);
   const stamps = {
     label: t('walk.stamps'),
     value: total ? `${collected}/${total}` : String(onWalk),
   };
   return (
     <View style={styles.progress}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('walk.progress')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}>
-        <View style={[styles.done, {width: `${percent}%`}]} />
-      </View>
+      <ProgressBar label={t('walk.progress')} share={share} />
       <Figures
         figures={[
           {
@@ -61,6 +52,4 @@ export function WalkProgress({
 
 const styles = StyleSheet.create({
   progress: {gap: space.s, paddingBottom: space.s},
-  track: {height: 6, backgroundColor: colors.rule},
-  done: {height: '100%', backgroundColor: colors.accent},
 });
