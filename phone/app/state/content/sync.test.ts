@@ -101,12 +101,15 @@ test('an item from a newer server is skipped, and the rest arrive', async () => 
 test('only an app update asks for everything again', async () => {
   await startApp({backend});
   await settle();
-  await startApp({backend});
+  await startApp({backend, synced: false});
+  await settle();
   expect(lastSince(backend)).toBeDefined();
   await startApp({
     backend,
+    synced: false,
     services: {device: {...device, appVersion: 'next'}},
   });
+  await settle();
   expect(lastSince(backend)).toBeUndefined();
 });
 
