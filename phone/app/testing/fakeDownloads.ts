@@ -16,7 +16,7 @@ async function transfer({fromUrl, toFile, progress, resumable}) {
     disk.set(uriOf(toFile), '%PDF-');
     await Promise.resolve();
     progress({bytesWritten: 512 * 1024});
-    return new Promise(() => answer === 'interrupted' && resumable());
+    return new Promise(() => answer === 'interrupted' && resumable?.());
   }
   const {status = 200, body = ''} = answer;
   disk.set(uriOf(toFile), body);
