@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {FakeBackend} from '../../testing/FakeBackend';
 import {setAppState} from '../../testing/fakeForeground';
 import {gps} from '../../testing/fakeLocation';
@@ -80,18 +81,23 @@ test('a geofence push waits through a restart for the visitor, whose position is
   expect(JSON.stringify(backend.requests)).not.toMatch(/35\.\d|138\.\d/);
 });
 
-test('with notifications denied, the box fills only as the app opens', async () => {
-  system.notifications = 'blocked';
-  const {store, box} = await launch();
-  send('a');
-  await settle(60_000);
-  setAppState('background');
-  await store.dispatch(pollInBackground());
-  expect(box()).toEqual([]);
-  setAppState('active');
-  await settle();
-  expect([box(), notified()]).toEqual([['a'], []]);
-});
+test.each(['ios', 'android'])(
+  'with notifications denied on %s, the box fills only as the app opens',
+  async os => {
+    const platform = jest.replaceProperty(Platform, 'OS', os);
+    system.notifications = 'blocked';
+    const {store, box} = await launch();
+    send('a');
+    await settle(60_000);
+    setAppState('background');
+    await store.dispatch(pollInBackground());
+    expect(box()).toEqual([]);
+    setAppState('active');
+    await settle();
+    expect([box(), notified()]).toEqual([['a'], []]);
+    platform.restore();
+  },
+);
 
 test('background fetch has shown the push by the time it ends', async () => {
   await launch();

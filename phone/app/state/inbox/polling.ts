@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {appStarted, cameToFront} from '../app';
 import {profileEdited} from '../profile/profileSlice';
 import {selectMayNotify} from '../sensors/availability';
@@ -57,11 +58,12 @@ export const pollForPushes: Effect = (listen, store, {pushGateway}) => {
   });
   const timer = setInterval(() => {
     const {app, permissions} = store.getState();
-    if (
-      app.foreground &&
-      app.online &&
-      permissions?.notifications !== 'blocked'
-    ) {
+    // Android reports a refusal just as it does "not asked yet".
+    const denied =
+      Platform.OS === 'android'
+        ? permissions?.notifications !== 'granted'
+        : permissions?.notifications === 'blocked';
+    if (app.foreground && app.online && !denied) {
       void poll();
     }
   }, WHILE_OPEN_MS);
