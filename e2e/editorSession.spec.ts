@@ -4,6 +4,7 @@ import {
   button,
   field,
   fill,
+  loseAnswer,
   openEditor,
   pick,
   press,
@@ -160,8 +161,24 @@ test('a save over another editor’s is refused, and both changes can be kept', 
   await town.call('DELETE', path);
   await press(page, 'Save');
   await press(page, 'Keep it as a new item');
+  await loseAnswer(page, '/editor/spots');
+  await press(page, 'Publish');
+  await expect(page.getByRole('alert')).toContainText('did not answer');
   await press(page, 'Publish');
   await expect(button(page, /^New Canteen/)).toContainText('1 Harbour Road');
+  expect(await town.call('GET', '/editor/spots')).toHaveLength(1);
+
+  await openApp(page, town, 'editor/town');
+  await fill(page, {'Time zone': 'Asia/Seoul'});
+  await town.call('PUT', '/editor/town', {name: 'Harbour Town'});
+  await press(page, 'Save');
+  await press(page, 'Combine with their changes');
+  await press(page, 'Save');
+  await expect(button(page, 'Spots')).toBeVisible();
+  expect(await town.call('GET', '/editor/town')).toMatchObject({
+    name: 'Harbour Town',
+    timeZone: 'Asia/Seoul',
+  });
 });
 
 test('a push is sent once, however often Send is pressed or its answer is lost', async ({
@@ -179,14 +196,7 @@ test('a push is sent once, however often Send is pressed or its answer is lost',
   await pick(page, 'Festivals');
   await pick(page, 'Harbour');
   await page.getByRole('switch', {name: 'Only people near a place'}).click();
-  await page.route(
-    '**/editor/pushes',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    {times: 1},
-  );
+  await loseAnswer(page, '/editor/pushes');
   await press(page, 'Send');
   await expect(sheet(page)).toContainText('Within 500 m of 34.7, 138.5');
   await answer(page, 'Send now');

@@ -38,6 +38,19 @@ export async function openEditor(page: Page, town: TestTown, screen = '') {
   await signIn(page);
 }
 
+/** The next POST to `path` reaches the server, but its answer never comes back. */
+export async function loseAnswer(page: Page, path: string) {
+  let lost = false;
+  await page.route(`**${path}`, async route => {
+    if (lost || route.request().method() !== 'POST') {
+      return route.fallback();
+    }
+    lost = true;
+    await route.fetch();
+    return route.abort();
+  });
+}
+
 type ChosenFile = {name: string; buffer: Buffer};
 
 export async function chooseFiles(

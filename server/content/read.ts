@@ -82,5 +82,18 @@ export async function readDocument<Document>(
 export const readTown = async (queries: Queries) =>
   (await readDocument<Town>(queries, 'town')) ?? unnamedTown;
 
+/** For the settings form. `updatedAt` is null until the first save. */
+export async function readEditableTown(queries: Queries) {
+  const row = await queries
+    .selectFrom('documents')
+    .select('revision')
+    .where('name', '=', 'town')
+    .executeTakeFirst();
+  return {
+    ...(await readTown(queries)),
+    updatedAt: row ? new Date(row.revision).toISOString() : null,
+  };
+}
+
 export const readAccessInfo = (queries: Queries) =>
   readDocument<AccessInfo>(queries, 'accessInfo');

@@ -103,11 +103,11 @@ export async function deleteItem(edit: ContentEdit, kind: Kind, id: string) {
 
 /** `readAt` is the `updatedAt` that the editor's form was filled from; null if there was nothing yet. */
 export function refuseStaleSave(
-  stored: {updatedAt: string} | null,
+  stored: {updatedAt: string | null} | null,
   readAt: string | null | undefined,
 ) {
   if (
-    stored &&
+    stored?.updatedAt &&
     readAt !== undefined &&
     Date.parse(readAt ?? '') !== Date.parse(stored.updatedAt)
   ) {

@@ -60,3 +60,15 @@ test("access information is not saved over another editor's", async () => {
   expect((await save('By boat', first.updatedAt)).statusCode).toBe(409);
   expect((await town.content()).accessInfo?.body).toBe('By bus');
 });
+
+test("settings are not saved over another admin's", async () => {
+  const read = async () => (await town.call('GET', '/editor/town')).json();
+  const save = async (opened: object, name: string) =>
+    (await town.call('PUT', '/editor/town', {...opened, name})).statusCode;
+  for (const name of ['港町', '浜町']) {
+    const opened = await read();
+    expect(await save(opened, name)).toBe(200);
+    expect(await save(opened, '岬町')).toBe(409);
+    expect((await town.content()).town?.name).toBe(name);
+  }
+});

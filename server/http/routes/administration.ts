@@ -1,9 +1,13 @@
 import {editorInputSchema} from '@town-guide/core/schemas/editor';
-import {townSettingsSchema} from '@town-guide/core/schemas/editorApi';
+import {
+  readAtSchema,
+  townSettingsSchema,
+} from '@town-guide/core/schemas/editorApi';
 import type {FastifyInstance} from 'fastify';
 import {addEditor, listEditors, removeEditor} from '../../accounts/editors';
 import {editContent} from '../../content/edit';
-import {readTown} from '../../content/read';
+import {readEditableTown} from '../../content/read';
+import {refuseStaleSave} from '../../content/save';
 import {parseOrRefuse} from '../../refusal';
 import type {TownData} from '../../townData';
 import {idOf} from '../requests';
@@ -11,11 +15,17 @@ import {idOf} from '../requests';
 export function administrationRoutes(app: FastifyInstance, {db}: TownData) {
   app.put('/editor/town', async request => {
     const settings = parseOrRefuse(townSettingsSchema, request.body);
+    const {updatedAt} = parseOrRefuse(readAtSchema, request.body);
     return editContent(db, async edit => {
-      const {baseMap, sample} = await readTown(edit.queries);
-      const town = {...settings, baseMap, sample};
+      const stored = await readEditableTown(edit.queries);
+      refuseStaleSave(stored, updatedAt);
+      const town = {
+        ...settings,
+        baseMap: stored.baseMap,
+        sample: stored.sample,
+      };
       await edit.setTown(town);
-      return town;
+      return {...town, updatedAt: edit.updatedAt};
     });
   });
 

@@ -8,7 +8,7 @@ import {pushInputSchema} from '@town-guide/core/schemas/push';
 import type {FastifyInstance} from 'fastify';
 import {editContent} from '../../content/edit';
 import {sendPush} from '../../content/pushes';
-import {readAccessInfo, readTown} from '../../content/read';
+import {readAccessInfo, readEditableTown} from '../../content/read';
 import {refuseStaleSave} from '../../content/save';
 import {storeUpload} from '../../media/uploads';
 import {parseOrRefuse} from '../../refusal';
@@ -20,7 +20,7 @@ export function editingRoutes(
   app: FastifyInstance,
   {db, mediaFolder}: TownData,
 ) {
-  app.get('/editor/town', () => readTown(db.read));
+  app.get('/editor/town', () => db.snapshot(readEditableTown));
 
   app.get('/editor/access', () => readAccessInfo(db.read));
 

@@ -131,3 +131,15 @@ test('a deleted spot leaves what used it in order', async () => {
     coupons: [],
   });
 });
+
+test('a new item sent again under the same key is one item, as last sent', async () => {
+  const create = (name: string, key: string) =>
+    town.call('POST', '/editor/spots', aSpot({name}), {'idempotency-key': key});
+  const {id} = (await create('Old Shrin', 'first form')).json();
+  expect((await create('Old Shrine', 'first form')).json().id).toBe(id);
+  await create('Old Shrine', 'second form');
+  expect((await town.content()).spots).toMatchObject([
+    {name: 'Old Shrine'},
+    {name: 'Old Shrine'},
+  ]);
+});

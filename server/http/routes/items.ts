@@ -5,7 +5,7 @@ import {
   type Kind,
 } from '@town-guide/core/schemas/content';
 import {readAtSchema} from '@town-guide/core/schemas/editorApi';
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {editContent} from '../../content/edit';
 import {listItemBodies} from '../../content/read';
 import {
@@ -15,10 +15,17 @@ import {
   saveItem,
 } from '../../content/save';
 import {readSpotUses} from '../../content/spotUses';
+import {digest} from '../../digest';
 import {parseOrRefuse} from '../../refusal';
 import type {TownData} from '../../townData';
 import {PreparedAnswer} from '../preparedAnswer';
 import {idOf} from '../requests';
+
+/** One key always names one item, so a save that is repeated after a lost answer makes no second one. */
+function idForKey({headers}: FastifyRequest) {
+  const key = headers['idempotency-key'];
+  return key ? digest(String(key)).slice(0, 16) : undefined;
+}
 
 export function itemRoutes(app: FastifyInstance, {db}: TownData) {
   for (const kind of kinds) {
@@ -37,7 +44,9 @@ export function itemRoutes(app: FastifyInstance, {db}: TownData) {
 
     app.post(`/editor/${kind}`, async (request, reply) => {
       const input = parseInput(request.body);
-      const item = await editContent(db, edit => saveItem(edit, kind, input));
+      const item = await editContent(db, edit =>
+        saveItem(edit, kind, input, idForKey(request)),
+      );
       return reply.code(201).send(item);
     });
 

@@ -39,7 +39,7 @@ export function createEditorSession(
       throw new Error(i18n.t('editor.signIn.repeat'));
     }
     try {
-      const headers = {Authorization: `Bearer ${token}`};
+      const headers = {...request.headers, Authorization: `Bearer ${token}`};
       const answer = await http.request<Answer>({
         timeout: TIMEOUT_MS,
         ...request,

@@ -1,4 +1,6 @@
+import {nanoid} from '@reduxjs/toolkit';
 import {kinds, type Kind} from '@town-guide/core/schemas/content';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '../../../config/routes';
 import {GoneScreen} from '../../../parts/GoneScreen';
@@ -45,6 +47,9 @@ function ItemForm({
   const {confirmUnpublishing} = useRemoval();
   const {model, Fields}: ItemFormParts<Item> = itemForms[kind];
 
+  // With it, saving a new item again after a lost answer makes no duplicate.
+  const [creationKey] = useState(() => nanoid());
+
   const confirmPin = (pin: string, isChange: boolean) =>
     ask({
       title: t('editorForm.pin.noteTitle'),
@@ -79,6 +84,7 @@ function ItemForm({
       method: stored ? 'PUT' : 'POST',
       url: pathOf(kind, stored?.id),
       data: {...input, published},
+      headers: stored ? {} : {'Idempotency-Key': creationKey},
     });
     desk.changed({type: 'items', id: kind});
     showToast(
