@@ -6,7 +6,10 @@ test.each([
   ['０５４ー０００ー１１１１　', '054-000-1111'],
   ['054 000 1111', '054-000-1111'],
   ['+81-54-000-1111', '054-000-1111'],
+  ['+81 10-1234-5678', '010-1234-5678'],
+  ['０００ー１２３－４５６７', '000-123-4567'],
   ['119', '119'],
+  ['22-1111 22-1112', null],
   ['054-000-1111 054-000-2222', null],
   ['054-000-1111/2222', null],
   ['9:00-17:00', null],
@@ -25,6 +28,9 @@ test.each([
   ['054-000-1111\n054-000-2222', '054-000-1111', 'severalNumbers'],
   ['054-000-1111 054-000-2222', '054-000-1111', 'severalNumbers'],
   ['540001111', '0540001111', 'zeroRestored'],
+  ['054-\n000-1111', '054-000-1111', undefined],
+  ['TEL 054-000-1111（9:00～17:00）', '054-000-1111', undefined],
+  ['0900-1700', null, 'notANumber'],
   ['10:00-17:00', null, 'notANumber'],
   ['000-1111', null, 'notANumber'],
 ])('the cell %j gives %s', (cell, phone, doubt) => {
@@ -33,6 +39,9 @@ test.each([
 
 test('whatever a cell holds, its number is one that the form accepts unchanged', () => {
   const pieces = fc.constantFrom(
+    '0',
+    '12',
+    ':',
     '054',
     '000',
     '1111',
@@ -76,6 +85,7 @@ test('two numbers in a cell are never joined', () => {
           phone: first,
           doubt: 'severalNumbers',
         });
+        expect(normalizePhone(first + gap + second)).toBeNull();
       },
     ),
     {seed: 6, numRuns: 500},

@@ -46,6 +46,7 @@ export function readPhoneCell(cell: string): PhoneCell {
     return {phone: `0${text}`, doubt: 'zeroRestored'};
   }
   const spoken = text
+    .replace(/-\s+(?=\d)/g, '-')
     .replace(CLOCK_TIME, ';')
     .replace(MARKED_AS_FAX, ';')
     .replace(FAX, fax => `${fax.charAt(0)};`);

@@ -80,7 +80,9 @@ export function readClosingDays(tokens: Token[]): ClosingDays | null {
       return;
     }
     const {closed, unsure} = seasons[token.season];
-    const next = tokens.slice(at + 1).find(({kind}) => kind !== '(');
+    const next = tokens
+      .slice(at + 1)
+      .find(({kind}) => kind !== '(' && kind !== 'closed');
     const dated =
       next?.kind === 'period' &&
       (within([unsure], next.period.from) || within([next.period], closed.to));

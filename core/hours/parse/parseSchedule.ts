@@ -53,6 +53,9 @@ function readParts({hours, closedDays = '', openDays = ''}: HoursText) {
     closing && {
       ...weekly,
       closing,
+      namedDays: parts.hours.flatMap(token =>
+        token.kind === 'days' && token.days.length === 1 ? token.days : [],
+      ),
       listedDays: openTokens.flatMap(token => token.days),
       workingDays: saysWorkingDays([...parts.hours, ...openTokens]),
     }
@@ -76,16 +79,26 @@ export function parseSchedule(text: HoursText): Schedule | null {
     closing.days.includes(day) ||
     (listedDays.length > 0 && !listedDays.includes(day));
   const unaccounted = WEEK.some(day => !byDay[day] && !isClosed(day));
+  // Listed as open, a day with no hours is not closed; unlisted, a day with its own hours is not either.
+  const contradictsList =
+    listedDays.length > 0 &&
+    (unaccounted ||
+      parts.namedDays.some(
+        day => day !== HOLIDAY && !listedDays.includes(day),
+      ));
   const days = WEEK.map(day => (isClosed(day) ? [] : (byDay[day] ?? [])));
   if (
-    (unaccounted && (closing.days.length > 0 || closing.neverCloses)) ||
+    contradictsList ||
+    (unaccounted &&
+      (!namesDays || closing.days.length > 0 || closing.neverCloses)) ||
     days.every(slots => slots.length === 0)
   ) {
     return null;
   }
 
   const holidays = closing.days.includes(HOLIDAY) ? [] : byDay[HOLIDAY];
-  const officeWeek = !days[0]?.length && !days[6]?.length && !closingStated;
+  // Offices and clinics that rest on Sundays mostly rest on holidays too, without saying so.
+  const officeWeek = !days[0]?.length && closing.days.length === 0;
   const newYearKnown =
     closing.neverCloses || alwaysOpen || within(closing.breaks, '01-01');
   const unsure = [...closing.unsure, ...(newYearKnown ? [] : [NEW_YEAR])];

@@ -61,9 +61,13 @@ export function readWeeklyHours(tokens: Token[]) {
   }
   const everyDay = groups.find(({days}) => days.length === 0);
   const byDay: (Slot[] | undefined)[] = [];
+  // In "9～18; Mon and Tue 9～12 / 14～18" the first range only bounds the day, and says nothing of Wednesday's break.
+  const onlyBounds = groups.some(
+    ({slots}) => everyDay && slots.length > everyDay.slots.length,
+  );
   for (const {days, slots} of groups) {
     slots.sort((a, b) => a.opens - b.opens);
-    for (const day of days.length > 0 ? days : WEEK) {
+    for (const day of days.length > 0 || onlyBounds ? days : WEEK) {
       // A later group replaces an earlier one only when it speaks of every slot:
       // "lunch and dinner; Sunday dinner" does not say whether Sunday has lunch.
       const earlier = byDay[day] ?? everyDay?.slots ?? [];

@@ -31,12 +31,13 @@ test('an OpenStreetMap export is sorted into kinds, simplified, credited and ser
   const answer = await load([
     feature({railway: 'rail'}, 'LineString', straight),
     feature({highway: 'residential'}, 'LineString', straight),
+    feature({highway: 'primary'}, 'LineString', straight),
     feature({natural: 'water'}, 'Polygon', square),
     feature({leisure: 'park'}, 'Polygon', square),
     feature({landuse: 'residential'}, 'Polygon', square),
     feature({amenity: 'bench'}, 'Point', [138, 35]),
   ]);
-  expect(answer.json()).toMatchObject({features: 4, skipped: 2});
+  expect(answer.json()).toMatchObject({features: 5, skipped: 2});
   const {baseMap} = (await town.content()).town;
   expect(baseMap.credit).toBe('© OpenStreetMap contributors');
   const {features} = (await town.call('GET', baseMap.url)).json();
@@ -44,6 +45,7 @@ test('an OpenStreetMap export is sorted into kinds, simplified, credited and ser
     'park',
     'water',
     'street',
+    'mainStreet',
     'railway',
   ]);
   expect(features[2].geometry.coordinates).toEqual([

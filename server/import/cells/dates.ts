@@ -40,7 +40,7 @@ const spellings = [
 );
 
 const AFTER_DATE = new RegExp(
-  raw`^ ?(?:\([^)]{1,8}\)|[日月火水木金土]曜日?)?[ t,]*(?:(?<time>${TIME})(?::\d\d)?(?:\.\d+)? ?(?<offset>z|[+-]\d\d:?\d\d(?<=:\d\d:\d\d(?:\.\d+)?.{5,6}|\+.{4,5}))?)?`,
+  raw`^ ?(?:\([^)]{1,8}\)|[日月火水木金土]曜日?){0,2}[ t,]*(?:(?<time>${TIME})(?::\d\d)?(?:\.\d+)? ?(?<offset>z|[+-]\d\d:?\d\d(?<=:\d\d:\d\d(?:\.\d+)?.{5,6}|\+.{4,5}))?)?`,
 );
 
 export function toDay(year: number, month: number, day: number): Day | null {

@@ -15,9 +15,14 @@ export class RowReader {
 
   /** The cells of these columns that say something. */
   at(columns: number[] = []) {
-    return columns
-      .map(column => this.row.cells[column] ?? '')
-      .filter(cell => !isBlank(cell));
+    const cells: string[] = [];
+    for (const column of columns) {
+      const cell = this.row.cells[column];
+      if (cell && !isBlank(cell)) {
+        cells.push(cell);
+      }
+    }
+    return cells;
   }
 
   all(field: ImportField) {
@@ -26,6 +31,14 @@ export class RowReader {
 
   text(field: ImportField) {
     return this.all(field)[0] ?? '';
+  }
+
+  /** The field's cells, each after the days or season that its heading names. */
+  qualified(field: ImportField) {
+    const {fields, qualifiers} = this.layout;
+    return (fields[field] ?? []).flatMap(column =>
+      this.at([column]).map(cell => `${qualifiers[column]} ${cell}`.trim()),
+    );
   }
 
   /** For a field where "なし" is an answer. */

@@ -1,5 +1,5 @@
 import {MINUTES_IN_DAY} from '@town-guide/core/schemas/schedule';
-import {townInstant, type Day} from '@town-guide/core/time/townTime';
+import {townDay, townInstant, type Day} from '@town-guide/core/time/townTime';
 import {
   possibleOrders,
   readClock,
@@ -8,6 +8,7 @@ import {
   type DateOrder,
   type WrittenDate,
 } from '../cells/dates';
+import {lacksYear, yearByWeekday} from '../cells/missingYear';
 import {quote, unreadableFile} from '../problems';
 import {remember} from '../remember';
 import type {Row} from '../table/table';
@@ -43,6 +44,16 @@ function dateOrderOf(rows: Row[], {fields}: Layout): DateOrder {
   return [...settled][0] ?? 'monthFirst';
 }
 
+const unreadable = (cell: string) => ({
+  en: `${quote(cell)} could not be read in full as a date or time`,
+  ja: `${quote(cell)} を日時として読み取れませんでした`,
+});
+
+const yearless = (cell: string) => ({
+  en: `${quote(cell)} has no year, so the event has no date and stays listed. Add the year, or the weekday`,
+  ja: `${quote(cell)} には年がないため、日付なしで一覧に残ります。年か曜日を書いてください`,
+});
+
 /** The latest day that a note names after `start`. A month far behind it is next year's. */
 function laterDayIn(note: string, start: Day) {
   const [year = 0, startMonth = 0] = start.split('-').map(Number);
@@ -60,7 +71,12 @@ function laterDayIn(note: string, start: Day) {
     .at(-1);
 }
 
-export type EventDates = {eventStart: string | null; eventEnd: string | null};
+type EventDates = {
+  eventStart: string | null;
+  eventEnd: string | null;
+  /** The dates as written, where they could not be read in full. */
+  dateText: string;
+};
 
 export function eventDatesReader(
   rows: Row[],
@@ -77,9 +93,22 @@ export function eventDatesReader(
       ? Date.parse(`${day}T00:00${offset.toUpperCase()}`) + minutes * MINUTE
       : townTime(day, minutes);
 
-  /** The second half of "2030/4/1～4/5" or "2030/4/1 10:00～15:00". */
-  function rangeEnd(start: WrittenDate) {
-    const text = start.rest.replace(RANGE_MARK, '');
+  const thisYear = Number(townDay(Date.now(), timeZone).slice(0, 4));
+
+  function readStart(cells: RowReader, cell: string) {
+    const year = yearByWeekday(cell, thisYear);
+    if (!year) {
+      return parse(cell);
+    }
+    cells.report('eventStart', {
+      en: `${quote(cell)} has no year; its weekday makes it ${year}`,
+      ja: `${quote(cell)} には年がないため、曜日から ${year} 年としました`,
+    });
+    return parse(`${year}/${cell}`);
+  }
+
+  /** An end that leans on its start, as in "2030/4/1～4/5" or "2030/4/1 10:00～15:00". */
+  function endAfter(start: WrittenDate, text: string) {
     const [year, month] = start.day.split('-');
     const minutes = readClock(text);
     if (minutes !== null) {
@@ -96,10 +125,7 @@ export function eventDatesReader(
 
   return (cells: RowReader): EventDates => {
     const unread = (field: string, cell: string) =>
-      cells.report(field, {
-        en: `${quote(cell)} could not be read in full as a date or time`,
-        ja: `${quote(cell)} を日時として読み取れませんでした`,
-      });
+      cells.report(field, unreadable(cell));
     const clock = (field: string, cell: string) => {
       const minutes = readClock(cell);
       if (cell && minutes === null) {
@@ -111,14 +137,21 @@ export function eventDatesReader(
       cells.text('startDate'),
       cells.text('endDate'),
     ];
-    const start = parse(startCell);
+    const start = readStart(cells, startCell);
     const isRange = !!start && RANGE_MARK.test(start.rest);
-    const ownEnd = isRange ? rangeEnd(start) : null;
-    const end = parse(endCell) ?? ownEnd;
-    if (startCell && (!start || (ownEnd ?? start).rest)) {
-      unread('eventStart', startCell);
+    const ownEnd = isRange
+      ? endAfter(start, start.rest.replace(RANGE_MARK, ''))
+      : null;
+    const givenEnd =
+      start && lacksYear(endCell) ? endAfter(start, endCell) : parse(endCell);
+    const end = givenEnd ?? ownEnd;
+    const startUnread = startCell && (ownEnd ?? start)?.rest !== '';
+    const endUnread = endCell && givenEnd?.rest !== '';
+    if (startUnread) {
+      const why = !start && lacksYear(startCell) ? yearless : unreadable;
+      cells.report('eventStart', why(startCell));
     }
-    if (endCell && parse(endCell)?.rest !== '') {
+    if (endUnread) {
       unread('eventEnd', endCell);
     }
     if (!startCell && !endCell) {
@@ -159,6 +192,11 @@ export function eventDatesReader(
     }
     const spell = (time: number | null) =>
       time === null ? null : new Date(time).toISOString();
-    return {eventStart: spell(from), eventEnd: spell(until)};
+    const written = [...new Set([startCell, endCell])].filter(Boolean);
+    return {
+      eventStart: spell(from),
+      eventEnd: spell(until),
+      dateText: startUnread || endUnread ? written.join('～') : '',
+    };
   };
 }

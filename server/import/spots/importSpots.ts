@@ -15,7 +15,8 @@ import {readTable} from '../table/readTable';
 import {refusals} from '../table/refusals';
 import {firstValue, foldHeading, listColumns} from '../table/table';
 import type {SpotSource} from './dataSets';
-import {isSpotHeading, mapColumns, mappingOf} from './mapColumns';
+import {isSpotHeading} from './headings';
+import {mapColumns, mappingOf} from './mapColumns';
 import {planImport, type PlannedSpot} from './planImport';
 import {readSpots} from './readSpots';
 

@@ -9,14 +9,19 @@ import {firstValue, foldHeading, listColumns, type Table} from '../table/table';
 import {
   addressPartHeadings,
   details,
-  eventHeadings,
+  eventDateHeadings,
+  eventNameHeadings,
   headingsOf,
 } from './columnNames';
+import {qualifierOf, spellingsOf} from './headings';
 
 /** Fields that draw on every column that fits, not just the best. */
 const SEVERAL: ImportField[] = ['category', 'image', 'hours'];
 /** Such as 登録施設名 and 助産所名. */
-const NAME_OF_A_KIND = /(施設|店舗|[所店園館院校])名称?$/;
+const NAME_OF_A_KIND = /(施設|店舗|[所店園館院校])の?名称?$/;
+/** Such as 土曜開始時刻, 営業期間 and 休館情報, but not 所要時間. */
+const ABOUT_HOURS =
+  /(?<!所要)時間(?!外)|時刻|曜|(営業|開[館園設放催場])(期間|状況)|定休|休[業館園診止]|hours|season|(start|end|open|clos).*time/;
 const PICTURE = /^https?:\/\/.+\.(jpe?g|png|webp|gif)(\?.*)?$/i;
 
 /** Where each field is found, by column number. */
@@ -24,29 +29,13 @@ export type Layout = {
   fields: Partial<Record<ImportField, number[]>>;
   addressParts: number[];
   details: {ja: string; en: string; columns: number[]}[];
-  allEvents: boolean;
+  /** Which rows the headings make events. */
+  events: 'all' | 'dated' | null;
+  /** By column; see `qualifierOf`. */
+  qualifiers: string[];
+  /** Columns that bear on opening hours, but are not read. */
+  otherHours: number[];
 };
-
-const known = new Set(Object.values(headingsOf).flat());
-
-/** The heading as written, then without a remark such as （必須）, a number or its plural. */
-function spellingsOf(heading: string) {
-  const plain = heading.normalize('NFKC').replace(/ #\d+$|[([【※].*/s, '');
-  const whole = foldHeading(heading);
-  // 名称（英語） and 住所（カナ） are not the name and the address.
-  return /英|カナ|かな|ガナ|がな|中国|韓国|\b(en|eng|english|kana)\b/i.test(
-    heading,
-  )
-    ? [whole]
-    : [
-        whole,
-        foldHeading(plain),
-        whole.replace(/^(画像|写真|image|photo)(url)?\d+(url)?$/, '$1'),
-      ];
-}
-
-export const isSpotHeading = (cell: string) =>
-  spellingsOf(cell).some(spelling => known.has(spelling));
 
 function chosenColumn(table: Table, name: string) {
   const {columns} = table;
@@ -102,7 +91,11 @@ export function mapColumns(table: Table, chosen: ColumnMapping): Layout {
     [...free].filter(column => holdsOnly(table, column, fits));
 
   const fields: Layout['fields'] = {};
-  const allEvents = headed(eventHeadings).length > 0;
+  const events = headed(eventNameHeadings).length
+    ? 'all'
+    : headed(eventDateHeadings).length
+      ? 'dated'
+      : null;
   for (const field of importFields) {
     const name = chosen[field];
     if (name !== undefined) {
@@ -135,7 +128,11 @@ export function mapColumns(table: Table, chosen: ColumnMapping): Layout {
       ...label,
       columns: take(headed(headings)),
     })),
-    allEvents,
+    events,
+    qualifiers: table.columns.map(qualifierOf),
+    otherHours: [...free].filter(column =>
+      ABOUT_HOURS.test(spellings[column]?.[0] ?? ''),
+    ),
   };
 }
 

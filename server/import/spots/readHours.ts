@@ -25,7 +25,11 @@ export function timeRangeOf(cells: RowReader) {
   const range = [cells.text('startTime'), cells.text('endTime')]
     .map(clockText)
     .join('～');
-  return ['～', '00:00～00:00'].includes(range) ? '' : range;
+  const {fields, qualifiers} = cells.layout;
+  const days = qualifiers[fields.startTime?.[0] ?? -1] ?? '';
+  return ['～', '00:00～00:00'].includes(range)
+    ? ''
+    : joined([days, range], ' ');
 }
 
 function closedLine(closedDays: string) {
@@ -35,11 +39,12 @@ function closedLine(closedDays: string) {
   return `${isJapanese(closedDays) ? '休業日' : 'Closed'}: ${closedDays}`;
 }
 
-/** The town's own words for visitors to read: days, times, notes and closing days. */
-export function hoursText(cells: RowReader, range: string) {
+/** The town's own words for visitors to read: unread dates, days, times, notes and closing days. */
+export function hoursText(cells: RowReader, range: string, dates: string) {
   const lines = [
+    dates,
     joined([cells.text('openDays'), range], ' '),
-    ...cells.all('hours'),
+    ...cells.qualified('hours'),
     cells.text('dateNote'),
     closedLine(cells.written('closedDays')),
   ];
@@ -50,11 +55,22 @@ export function hoursText(cells: RowReader, range: string) {
 const ABOUT_HOURS =
   /休|閉|営業|時間|季節|期間|[夏冬][季期]|clos|open|season|hours/i;
 
-/** A remark such as 冬季休業 overrules the hours, from a column that is not read as hours. */
-const remarksOnHours = (cells: RowReader) =>
-  cells
-    .at(cells.layout.details.find(({en}) => en === 'Note')?.columns)
-    .some(note => ABOUT_HOURS.test(note));
+const SHUT_AT_TIMES =
+  /(?:休[業館園止]|閉鎖)中|閉[館店園]しました|[夏冬][季期].{0,8}[休閉]|不定休|臨時休|temporarily closed|closed (?:in|for|until)/i;
+
+/** Whatever bears on the hours from outside them: 冬季休業 in a remark, or a column for Saturdays. */
+function isOverruled(cells: RowReader) {
+  const {details, otherHours, qualifiers, fields} = cells.layout;
+  const notes = cells.at(details.find(({en}) => en === 'Note')?.columns);
+  return (
+    cells.at(otherHours).length > 0 ||
+    fields.closedDays?.some(column => qualifiers[column]) ||
+    notes.some(note => ABOUT_HOURS.test(note)) ||
+    SHUT_AT_TIMES.test(
+      cells.text('name') + cells.text('summary') + cells.text('body'),
+    )
+  );
+}
 
 export function scheduleReader() {
   const parse = remember(
@@ -62,10 +78,13 @@ export function scheduleReader() {
       parseSchedule({hours, closedDays, openDays}),
   );
   return (cells: RowReader, range: string) =>
-    remarksOnHours(cells)
+    isOverruled(cells)
       ? null
       : parse(
-          joined([range, ...cells.all('hours'), cells.text('dateNote')], '\n'),
+          joined(
+            [range, ...cells.qualified('hours'), cells.text('dateNote')],
+            '\n',
+          ),
           cells.written('closedDays'),
           cells.text('openDays'),
         );

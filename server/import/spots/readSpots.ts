@@ -8,11 +8,11 @@ import type {Town} from '@town-guide/core/schemas/town';
 import {batchesOf} from '../../batches';
 import type {Wording} from '../../refusal';
 import {quote, type Doubt} from '../problems';
-import {remember} from '../remember';
 import type {Table} from '../table/table';
-import {categoryOf} from './categoryOf';
 import {eventDatesReader} from './eventDates';
-import {isSpotHeading, type Layout} from './mapColumns';
+import {isSpotHeading} from './headings';
+import type {Layout} from './mapColumns';
+import {categoryReader} from './readCategory';
 import {
   readBeaconId,
   readImageUrls,
@@ -34,8 +34,14 @@ export type ReadOptions = {
   onRead?: (rows: number) => void;
 };
 
+const NO_DATES = {eventStart: null, eventEnd: null, dateText: ''};
+
 const FOOTNOTE =
   /^(?:[^\p{L}\p{N}]+$|[合総小]?計$|totals?$|[※*#]|[(（]?注[)）:：\d]|(?:出典|資料|source|notes?)[:：])/iu;
+
+/** A template's sample row, or a row of LinkData's types such as `#object_type_xsd`. */
+const NOT_DATA =
+  /^(?:[(（【]?(?:記[入載]|入力|作成)?例[)）】\d:：]*$|#[a-z]+_[a-z])/;
 
 const SIGNS_OF_A_PLACE = [
   'address',
@@ -58,32 +64,12 @@ function whyNotAPlace(cells: RowReader): Wording | null {
     isSpotHeading(name) && cells.row.cells.filter(isSpotHeading).length > 1;
   const isFootnote =
     FOOTNOTE.test(name) && !SIGNS_OF_A_PLACE.some(field => cells.text(field));
-  return repeatsHeader || isFootnote
+  return repeatsHeader || isFootnote || NOT_DATA.test(cells.row.cells[0] ?? '')
     ? {
-        en: `${quote(name)} is a heading, a total or a footnote, and was not imported`,
-        ja: `${quote(name)} は見出し・合計・注記の行のため、取り込みませんでした`,
+        en: `${quote(name)} is a heading, an example, a total or a footnote, and was not imported`,
+        ja: `${quote(name)} は見出し・記入例・合計・注記の行のため、取り込みませんでした`,
       }
     : null;
-}
-
-function categoryReader({category: fallback}: ReadOptions) {
-  const categoryOfLabel = remember(categoryOf);
-  return (cells: RowReader): Category => {
-    const labels = cells.all('category');
-    const category = cells.layout.allEvents
-      ? 'event'
-      : (labels.map(label => categoryOfLabel(label)).find(Boolean) ??
-        fallback ??
-        (cells.text('startDate') ? 'event' : null));
-    if (!category && cells.layout.fields.category?.length) {
-      const label = quote(labels.join(', '));
-      cells.report('category', {
-        en: `${labels.length ? `The category ${label} is unknown` : 'No category is given'}; imported as sightseeing`,
-        ja: `${labels.length ? `分類 ${label} が不明な` : '分類がない'}ため、観光として取り込みました`,
-      });
-    }
-    return category ?? 'sightseeing';
-  };
 }
 
 function medianPoint(points: Point[]): Point {
@@ -121,22 +107,13 @@ function dropStrayPoints(
   }
 }
 
-const noCategoryColumn = (row: number | null): Doubt => ({
-  row,
-  field: 'category',
-  cause: {
-    en: 'The file has no category column and no category was chosen; its places were imported as sightseeing',
-    ja: '分類の列がなく、分類の指定もないため、観光として取り込みました',
-  },
-});
-
 export async function readSpots(
   table: Table,
   layout: Layout,
   options: ReadOptions,
 ) {
   const doubts = [...table.doubts];
-  const readCategory = categoryReader(options);
+  const readCategory = categoryReader(options.category, table, doubts);
   const readSchedule = scheduleReader();
   const readDates = eventDatesReader(table.rows, layout, options.town.timeZone);
 
@@ -144,16 +121,17 @@ export async function readSpots(
     const category = readCategory(cells);
     const isEvent = category === 'event';
     const range = timeRangeOf(cells);
+    const {dateText, ...dates} = isEvent ? readDates(cells) : NO_DATES;
     return {
       category,
       ...readTexts(cells),
       ...readPoint(cells),
       phone: readPhone(cells),
-      hours: hoursText(cells, range),
+      hours: hoursText(cells, range, dateText),
       schedule: isEvent ? null : readSchedule(cells, range),
       imageUrls: readImageUrls(cells),
       webUrl: readWebUrl(cells),
-      ...(isEvent ? readDates(cells) : {eventStart: null, eventEnd: null}),
+      ...dates,
       beaconId: readBeaconId(cells),
       published: options.publish,
     };
@@ -175,10 +153,6 @@ export async function readSpots(
         });
       }
     }
-  }
-  const defaulted = spots.some(({spot}) => spot.category === 'sightseeing');
-  if (defaulted && !options.category && !layout.fields.category?.length) {
-    doubts.push(noCategoryColumn(table.headerRow));
   }
   dropStrayPoints(spots, options, doubts);
   return {spots, doubts};

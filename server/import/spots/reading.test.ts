@@ -2,7 +2,7 @@ import {limits} from '@town-guide/core/limits';
 import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
 import {townForEachTest} from '../../testing/testTown';
-import {spotImporter, workbook} from '../testing/importing';
+import {spotImporter, workbook, workbookOf} from '../testing/importing';
 
 const town = townForEachTest();
 const upload = spotImporter(town);
@@ -80,11 +80,36 @@ test.each([
     csv([['NAME', 'Category', ' address ', 'Latitude', 'LON', 'Tel'], ...rows]),
   ],
   [
+    'both coordinates in one cell, with a space',
+    csv([
+      header.toSpliced(3, 2, 'LatLng'),
+      ...rows.map(cells => cells.toSpliced(3, 2, `${cells[3]} ${cells[4]}`)),
+    ]),
+  ],
+  [
     'both coordinates in one cell',
     csv([
       header.toSpliced(3, 2, '緯度経度'),
       ...rows.map(cells => cells.toSpliced(3, 2, `${cells[3]}, ${cells[4]}`)),
     ]),
+  ],
+  [
+    'headings that name their subject',
+    csv([
+      [
+        '施設名称１',
+        '施設の種別',
+        '施設所在地１',
+        '教育機関_緯度',
+        'http://www.w3.org/2003/01/geo/wgs84_pos#long',
+        '施設電話番号',
+      ],
+      ...rows,
+    ]),
+  ],
+  [
+    'a title above semicolons',
+    `一覧, 2030\r\n\r\n${csv(undefined, ';')}\r\n;;\r\n`,
   ],
   ['XLSX', workbook([['Title'], header, ...rows])],
   [
@@ -185,10 +210,38 @@ test.each([
 
 test('a row that is left out is named', async () => {
   const {spots, problems} = await preview(
-    csv([header, ['', 'お食事', '浜町9'], ...rows, ['合計', '2'], ['-----']]),
+    csv([
+      header,
+      ['', 'お食事', '浜町9'],
+      ...rows,
+      ['合計', '2'],
+      ['-----'],
+      ['記入例', '神社', '○○町1'],
+      ['#object_type_xsd', 'string', 'string'],
+    ]),
   );
   expect(spots).toHaveLength(2);
-  expect(problems.map(problem => problem.row)).toEqual([2, 5, 6]);
+  expect(problems.map(problem => problem.row)).toEqual([2, 5, 6, 7, 8]);
+});
+
+test('a template’s sheet of examples is not taken for the town’s', async () => {
+  const example = [
+    [...header, '説明'],
+    ['○○城', '史跡'],
+  ];
+  expect(
+    await preview(
+      workbookOf({
+        観光施設一覧_作成例: example,
+        観光施設一覧: [header, ...rows],
+      }),
+    ),
+  ).toMatchObject({
+    spots: clean,
+    problems: [
+      {row: null, field: 'sheet', message: expect.stringContaining('作成例')},
+    ],
+  });
 });
 
 test('line breaks, picture links with raw Japanese, and formulas stay whole', async () => {
@@ -204,60 +257,23 @@ test('line breaks, picture links with raw Japanese, and formulas stay whole', as
   ]);
 });
 
-test('hours keep their words, and give a schedule only when understood whole', async () => {
-  const {spots} = await preview(
-    '名称,営業時間,休業日\n甲,11:00?13:30,水曜\n乙,11:00～13:30,不定休',
-  );
-  expect(spots[0].schedule.days.slice(2, 4)).toEqual([
-    [{opens: 660, closes: 810}],
-    [],
-  ]);
-  expect(spots[1]).toMatchObject({
-    hours: '11:00～13:30\n休業日: 不定休',
-    schedule: null,
-  });
-});
-
-test.each([
-  '2030-04-13',
-  '2030/4/13',
-  '２０３０年４月１３日（土）',
-  '令和12年4月13日',
-  '20300413',
-  '13/4/2030',
-  '"April 13, 2030"',
-  '47586',
-])('an event on %s lasts that day in the town', async date => {
-  const {spots, problems} = await preview(`イベント名,開始日\n朝市,${date}`);
-  expect(spots).toMatchObject([
-    {
-      category: 'event',
-      eventStart: '2030-04-12T15:00:00.000Z',
-      eventEnd: '2030-04-13T14:59:59.999Z',
-    },
-  ]);
-  expect(problems).toEqual([]);
-});
-
-test('dates and times in columns of their own are joined, and a series is reported', async () => {
-  const {spots, problems} = await preview(
-    'イベント名,開始日,終了日,開始時間,終了時間,開始日時特記事項\n祭り,2030-04-13,2030-04-14,10:00,16:00,\n教室,2030-04-13,,,,4月13日～6月8日（全9回）',
-  );
-  expect(spots[0]).toMatchObject({
-    eventStart: '2030-04-13T01:00:00.000Z',
-    eventEnd: '2030-04-14T07:00:00.000Z',
-  });
-  expect(problems).toEqual([
-    {row: 3, field: 'eventEnd', message: expect.stringContaining('2030-06-08')},
-  ]);
-});
-
 test('columns that cannot be guessed are asked for, and then used', async () => {
-  const file = 'item4,item8\n古い蔵,白壁の蔵です。';
+  const file = JSON.stringify({
+    features: [
+      {
+        properties: {item4: '古い蔵', item8: '白壁の蔵です。'},
+        geometry: {type: 'Point', coordinates: [138.1, 34.7]},
+      },
+    ],
+  });
+  expect((await preview(file)).columns[0]).toEqual({
+    name: 'item4',
+    sample: '古い蔵',
+  });
   expect((await upload(file)).message).toContain('--map name=COLUMN');
   expect(
     (await preview(file, {map: {name: 'item4', body: 'item8'}})).spots,
-  ).toMatchObject([{name: '古い蔵', body: '白壁の蔵です。'}]);
+  ).toMatchObject([{name: '古い蔵', body: '白壁の蔵です。', lat: 34.7}]);
 });
 
 test.each([
@@ -269,6 +285,7 @@ test.each([
     400,
     'damaged workbook',
   ],
+  ['control characters', 'name\n\x1b[32m朝市', 400, 'control characters'],
   ['cut-off JSON', '{"features": [{', 400, 'not valid JSON'],
   ['an open quote', '名称,説明\n甲,よい\n乙,"閉じない\n丙,よい', 400, 'Row 3'],
   ['an ambiguous date', 'イベント名,開始日\n朝市,3/4/2030', 400, 'YYYY-MM-DD'],

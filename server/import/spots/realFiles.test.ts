@@ -74,3 +74,14 @@ withRealData(
     }
   },
 );
+
+withRealData.each([
+  ['yaizu_tourism.csv', 77],
+  ['yaizu_public_toilets.csv', 93],
+  ['takamatsu_cultural_properties.csv', 45],
+  ['takamatsu_tourist_facilities.xlsx', 5],
+  ['hamamatsu_events_sjis.csv', 0],
+])('%s has %i places with a schedule', async (name, count) => {
+  const {spots} = await upload(name);
+  expect(spots.filter(({schedule}) => schedule)).toHaveLength(count);
+});

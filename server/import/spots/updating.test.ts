@@ -43,11 +43,13 @@ test('the same file again is no news to phones', async () => {
 test('a renamed and renumbered file updates its places under the same ids', async () => {
   await publish(first);
   const before = await byName();
+  const {updatedAt} = await town.content();
   const {counts} = await publish(
     file(`1,${shop}`, `2,${shrine}`, `3,${diner.replace('1111', '9999')}`),
     {fileName: 'places-2031.csv'},
   );
   expect(counts).toEqual({created: 1, updated: 1, unchanged: 1});
+  expect((await town.content(updatedAt)).spots).toHaveLength(2);
   expect(await byName()).toMatchObject({
     浜の食堂: {id: before.浜の食堂.id, phone: '054-000-9999'},
     岬神社: {id: before.岬神社.id},

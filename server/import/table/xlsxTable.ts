@@ -75,6 +75,10 @@ const sheetLeftOut = (name: string): Doubt => ({
   },
 });
 
+/** The national templates come with a sheet of made-up rows. */
+const isExample = (name: string) =>
+  Number(/[成入載力]例|サンプル|見本$|example|sample/i.test(name));
+
 /** Reads the sheet with the most known headings. */
 export async function xlsxTable(bytes: Buffer, isHeading: IsHeading) {
   const [best, ...others] = (await readSheets(bytes))
@@ -83,7 +87,12 @@ export async function xlsxTable(bytes: Buffer, isHeading: IsHeading) {
       return {name: sheet, grid, ...findHeader(grid, isHeading)};
     })
     .filter(({width}) => width > 0)
-    .sort((a, b) => b.known - a.known);
+    .sort(
+      (a, b) =>
+        Number(b.known > 0) - Number(a.known > 0) ||
+        isExample(a.name) - isExample(b.name) ||
+        b.known - a.known,
+    );
   const table = gridTable(best?.grid ?? [], isHeading);
   table.doubts.push(...others.map(({name}) => sheetLeftOut(name)));
   return table;

@@ -21,29 +21,44 @@ export const spotImporter =
     return {status: answer.statusCode, ...answer.json()};
   };
 
-/** The least that counts as an XLSX workbook. */
-export function workbook(rows: (string | number)[][]) {
+type Grid = (string | number)[][];
+
+function sheetXml(rows: Grid) {
   const cell = (value, column, row) => {
     const place = `r="${String.fromCharCode(65 + column)}${row + 1}"`;
     return typeof value === 'number'
       ? `<c ${place}><v>${value}</v></c>`
       : `<c ${place} t="inlineStr"><is><t>${value}</t></is></c>`;
   };
-  const sheet = rows.map(
+  const written = rows.map(
     (cells, row) =>
       `<row r="${row + 1}">${cells.map((value, column) => cell(value, column, row)).join('')}</row>`,
   );
+  return `<worksheet><sheetData>${written.join('')}</sheetData></worksheet>`;
+}
+
+/** The least that counts as an XLSX workbook, from its sheets by name. */
+export function workbookOf(sheets: Record<string, Grid>) {
   const relations =
     'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  const each = (write: (name: string, number: number) => string) =>
+    Object.keys(sheets)
+      .map((name, index) => write(name, index + 1))
+      .join('');
   return zipSync({
     'xl/workbook.xml': strToU8(
-      `<workbook xmlns:r="${relations}"><sheets><sheet name="Places" sheetId="1" r:id="a"/></sheets></workbook>`,
+      `<workbook xmlns:r="${relations}"><sheets>${each((name, number) => `<sheet name="${name}" sheetId="${number}" r:id="s${number}"/>`)}</sheets></workbook>`,
     ),
     'xl/_rels/workbook.xml.rels': strToU8(
-      `<Relationships><Relationship Id="a" Type="${relations}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
+      `<Relationships>${each((_, number) => `<Relationship Id="s${number}" Type="${relations}/worksheet" Target="worksheets/sheet${number}.xml"/>`)}</Relationships>`,
     ),
-    'xl/worksheets/sheet1.xml': strToU8(
-      `<worksheet><sheetData>${sheet.join('')}</sheetData></worksheet>`,
+    ...Object.fromEntries(
+      Object.values(sheets).map((rows, index) => [
+        `xl/worksheets/sheet${index + 1}.xml`,
+        strToU8(sheetXml(rows)),
+      ]),
     ),
   });
 }
+
+export const workbook = (rows: Grid) => workbookOf({Places: rows});
