@@ -21,6 +21,8 @@ export const i18n = createInstance();
 void i18n.init({
   lng: 'ja',
   initAsync: false,
+  // Japanese puts nothing between sentences. Otherwise an empty text shows its key.
+  returnEmptyString: true,
   resources: Object.fromEntries(
     languages.map(language => [language, {translation: textsIn(language)}]),
   ),
