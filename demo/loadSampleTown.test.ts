@@ -22,7 +22,7 @@ let staffPin: string;
 beforeAll(async () => {
   town = await openTestTown();
   ({staffPin} = await loadSampleTown(town.data, NOW));
-  await openSampleWebsite(town.data, 'http://localhost:3000');
+  await openSampleWebsite(town.data);
   content = await town.content();
 }, 60_000);
 afterAll(() => town.close());
@@ -30,7 +30,7 @@ afterAll(() => town.close());
 test('it is marked as a sample, and fills every category in both languages', () => {
   expect(content.town).toMatchObject({
     sample: true,
-    name: expect.stringContaining('サンプル'),
+    dataCredit: expect.stringContaining('架空'),
   });
   expect(new Set(content.spots.map(({category}) => category))).toEqual(
     new Set(categories),

@@ -30,7 +30,7 @@ export const named = ([name, english]: Bilingual) => ({
 
 export const sampleTown = (baseMapUrl: string) =>
   townSchema.parse({
-    name: `${townName[0]}（サンプル）`,
+    name: townName[0],
     timeZone: TIME_ZONE,
     center: CENTER,
     areas: Object.values(districts).map(named),
@@ -38,7 +38,7 @@ export const sampleTown = (baseMapUrl: string) =>
     dataCredit: sampleNote[0],
     baseMap: {url: baseMapUrl},
     sample: true,
-    en: {name: `${townName[1]} (sample)`, dataCredit: sampleNote[1]},
+    en: {name: townName[1], dataCredit: sampleNote[1]},
   });
 
 export const accessInfo: AccessInfoInput = {

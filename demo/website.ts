@@ -35,11 +35,8 @@ function page(pictureOf: (id: string) => string) {
 <footer><p>${both(sampleNote)}</p></footer></html>`;
 }
 
-/** Gives the sample town a tourist website on this very server, once its address is known. */
-export async function openSampleWebsite(
-  {db, mediaFolder}: TownData,
-  address: string,
-) {
+/** Gives the sample town a tourist website on this very server, under whatever name that is reached. */
+export async function openSampleWebsite({db, mediaFolder}: TownData) {
   const spots = await listItems(db.read, 'spots');
   const html = page(
     id => spots.find(spot => spot.id === id)?.imageUrls[0] ?? '',
@@ -48,7 +45,7 @@ export async function openSampleWebsite(
   await editContent(db, async edit =>
     edit.setTown({
       ...(await readTown(edit.queries)),
-      websiteUrl: address + path,
+      websiteUrl: path,
     }),
   );
 }

@@ -20,7 +20,7 @@ test('1. Empty app', async ({page, town}) => {
     Pamphlets: 'No pamphlets yet',
     Notices: 'No notices right now',
     Access: 'No access information yet',
-    Website: 'No website has been set',
+    Website: 'No website yet',
     'Notification Box': 'No notifications yet',
     Walking: 'No courses yet',
     'Stamp Rally': 'No stamp rally is on at the moment',
@@ -70,6 +70,20 @@ test('11. Offline cache: Website shows the offline message', async ({
   await page.context().setOffline(false);
   await expect(frame.getByText('Food')).toBeVisible();
   site.close();
+});
+
+test("the sample's website shows under another name for the server", async ({
+  page,
+  sampleTown,
+}) => {
+  await page.goto(
+    `${sampleTown.url.replace('127.0.0.1', 'localhost')}/app/website`,
+  );
+  await expect(
+    page
+      .frameLocator('iframe')
+      .getByRole('heading', {name: /Naginoura/, level: 1}),
+  ).toBeVisible();
 });
 
 test('a saved pamphlet with Japanese text reads offline, until it is removed', async ({

@@ -17,7 +17,7 @@ export const townSchema = z.object({
     .default('Asia/Tokyo'),
   center: field.orNull(field.point),
   radiusKm: z.number().positive().max(2000).default(50),
-  websiteUrl: field.orNull(field.webLink),
+  websiteUrl: field.orNull(field.mediaLink),
   areas: field.listOf(label, 500),
   topics: field.listOf(label, 50),
   dataCredit: field.optionalText(field.LINE_LENGTH),

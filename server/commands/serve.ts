@@ -11,18 +11,17 @@ const stopped = new Promise(resolve => {
   process.on('SIGTERM', resolve).on('SIGINT', resolve);
 });
 
-/** Serves until SIGTERM or SIGINT. `onListening` answers lines to print under the address. */
+/** Serves until SIGTERM or SIGINT. `notes` are printed under the address. */
 export async function serveUntilStopped(
   data: TownData,
   settings: Settings,
-  onListening?: (address: string) => Promise<string[]>,
+  notes: string[] = [],
 ) {
   // The bundled command sits beside the built app.
   const webFolder = fileURLToPath(new URL('web', import.meta.url));
   const app = createApp(data, {...settings, webFolder});
   const {port, host} = settings;
   const address = await app.listen({port, host, backlog: 4096});
-  const notes = (await onListening?.(address)) ?? [];
   console.log([`Serving the guide at ${address}`, ...notes].join('\n'));
 
   await stopped;

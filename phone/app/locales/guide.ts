@@ -57,7 +57,7 @@ export const access = bilingual({
 export const website = bilingual({
   en: {
     title: 'Website',
-    empty: 'No website has been set',
+    empty: 'No website yet',
     previous: 'Previous page',
     reload: 'Reload',
     openInBrowser: 'Open in browser',
@@ -69,7 +69,7 @@ export const website = bilingual({
   },
   ja: {
     title: '観光サイト',
-    empty: '観光サイトは設定されていません',
+    empty: '観光サイトはまだありません',
     previous: '前のページ',
     reload: '再読み込み',
     openInBrowser: 'ブラウザで開く',

@@ -3,6 +3,7 @@ import {isWebLink} from '@town-guide/core/schemas/fields';
 import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Platform, StyleSheet, View} from 'react-native';
+import {absoluteUrl} from '../../config/settings';
 import {ContentScreen} from '../../parts/ContentScreen';
 import {useHandoff} from '../../parts/handoff/useHandoff';
 import {useAppSelector, useTown} from '../../state/hooks';
@@ -23,7 +24,7 @@ export function WebsiteScreen() {
   const online = useAppSelector(state => state.app.online);
   useHistoryRepair();
   if (websiteUrl && online) {
-    return <Browser key={websiteUrl} home={websiteUrl} />;
+    return <Browser key={websiteUrl} home={absoluteUrl(websiteUrl)} />;
   }
   return (
     <ContentScreen title={t('website.title')}>
@@ -133,7 +134,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-around',
-    gap: space.s,
+    gap: space.xs,
   },
-  open: {flex: 1},
+  open: {flex: 1, paddingHorizontal: space.s},
 });
