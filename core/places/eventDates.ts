@@ -12,14 +12,14 @@ const LAST_MINUTE = 24 * 60 - 1;
 export function formatEventDates(
   {eventStart, eventEnd}: Pick<Spot, 'eventStart' | 'eventEnd'>,
   timeZone: string,
-  formatDay: (day: Day) => string,
+  {formatDay, dash}: {formatDay: (day: Day) => string; dash: string},
   length: 'brief' | 'full' = 'full',
 ): string | null {
   const [start, end] = [eventStart, eventEnd].map(instant =>
     instant ? townClock(Date.parse(instant), timeZone) : null,
   );
   if (length === 'brief' && start && end && start.day !== end.day) {
-    return `${formatDay(start.day)} – ${formatDay(end.day)}`;
+    return formatDay(start.day) + dash + formatDay(end.day);
   }
   const from = [
     start && formatDay(start.day),
@@ -35,5 +35,5 @@ export function formatEventDates(
   const isOneDay = end && !closing;
   return isOneDay || (!start && !end)
     ? opening || null
-    : `${opening} – ${closing}`.trim();
+    : (opening + dash + closing).trim();
 }

@@ -13,6 +13,8 @@ const event = (name: string, start: string | null, end: string | null) =>
     eventEnd: end && april(end),
   });
 
+const wording = {formatDay: (day: string) => day.slice(5), dash: ' – '};
+
 const events = [
   event('undated', null, null),
   event('next Saturday', '13T10:00', '13T12:00'),
@@ -31,11 +33,13 @@ test('an event leaves once its end has passed, and one with no end stays', () =>
 });
 
 test.each([
-  ['today', '03T00:30', ['open-ended', 'tonight', 'till Friday']],
-  ['weekend', '03T00:30', ['Sunday', 'open-ended']],
-  ['weekend', '07T09:00', ['Sunday', 'open-ended']],
-  ['weekend', '07T13:00', ['open-ended']],
-  ['weekend', '08T00:00', ['next Saturday', 'open-ended']],
+  ['today', '03T00:30', ['tonight', 'till Friday']],
+  ['today', '01T23:59', ['open-ended', 'till Friday']],
+  ['today', '02T00:00', ['till Friday']],
+  ['weekend', '03T00:30', ['Sunday']],
+  ['weekend', '07T09:00', ['Sunday']],
+  ['weekend', '07T13:00', []],
+  ['weekend', '08T00:00', ['next Saturday']],
 ] as const)("%s, asked at %s on the town's clock", (period, now, expected) => {
   expect(namesOf(events.filter(runsIn(period, at(now), ZONE)))).toEqual(
     expected,
@@ -43,13 +47,13 @@ test.each([
 });
 
 test('soonest first puts what is on now ahead and the undated last', () => {
-  expect(namesOf(sortBySoonest(events, at('03T12:00')))).toEqual([
+  expect(namesOf(sortBySoonest(events, at('03T12:00'), ZONE))).toEqual([
     'till Friday',
-    'open-ended',
     'tonight',
     'Sunday',
     'next Saturday',
     'undated',
+    'open-ended',
   ]);
 });
 
@@ -63,19 +67,14 @@ test.each([
   [null, '05T23:59', '– 04-05'],
   [null, null, null],
 ])('%s to %s reads %s', (start, end, expected) => {
-  expect(
-    formatEventDates(event('fair', start, end), ZONE, day => day.slice(5)),
-  ).toBe(expected);
+  expect(formatEventDates(event('fair', start, end), ZONE, wording)).toBe(
+    expected,
+  );
 });
 
 test('in brief, only a one-day event keeps its times', () => {
   const brief = (end: string) =>
-    formatEventDates(
-      event('fair', '03T10:00', end),
-      ZONE,
-      day => day.slice(5),
-      'brief',
-    );
+    formatEventDates(event('fair', '03T10:00', end), ZONE, wording, 'brief');
   expect(brief('05T16:00')).toBe('04-03 – 04-05');
   expect(brief('03T16:00')).toBe('04-03 10:00 – 16:00');
 });

@@ -16,7 +16,13 @@ const endOf = (spot: Spot) =>
   spot.eventEnd ? Date.parse(spot.eventEnd) : Infinity;
 const isDated = (spot: Spot) => Boolean(spot.eventStart ?? spot.eventEnd);
 
-/** An event with no end never ends. */
+/** With no end, only the first day is known to be a day of the event. */
+const knownEndOf = (spot: Spot, timeZone: string) =>
+  spot.eventStart && !spot.eventEnd
+    ? endOfTownDay(townClock(startOf(spot), timeZone).day, timeZone)
+    : endOf(spot);
+
+/** An event with no end stays listed. */
 export const hasEnded = (spot: Spot, now: number) =>
   spot.category === 'event' && endOf(spot) < now;
 
@@ -33,11 +39,17 @@ export function runsIn(period: EventPeriod, now: number, timeZone: string) {
   const from = Math.max(now, startOfTownDay(first, timeZone));
   const to = endOfTownDay(last, timeZone);
   return (spot: Spot) =>
-    isDated(spot) && startOf(spot) <= to && endOf(spot) >= from;
+    isDated(spot) && startOf(spot) <= to && knownEndOf(spot, timeZone) >= from;
 }
 
-/** Events under way, those ending soonest ahead; then coming ones; undated ones last. */
-export const sortBySoonest = (spots: readonly Spot[], now: number) =>
+/** Events under way, those ending soonest ahead; then coming ones; last, those with no known day left. */
+export const sortBySoonest = (
+  spots: readonly Spot[],
+  now: number,
+  timeZone: string,
+) =>
   sortedBy(sortedBy(spots, endOf), spot =>
-    isDated(spot) ? Math.max(now, startOf(spot)) : Infinity,
+    isDated(spot) && knownEndOf(spot, timeZone) >= now
+      ? Math.max(now, startOf(spot))
+      : Infinity,
   );

@@ -3,6 +3,7 @@ import {bilingual} from './bilingual';
 export const spot = bilingual({
   en: {
     dates: 'Dates',
+    dateDash: ' – ',
     hours: 'Hours',
     address: 'Address',
     copyAddress: 'Copy address',
@@ -21,7 +22,8 @@ export const spot = bilingual({
   },
   ja: {
     dates: '開催日',
-    hours: '時間',
+    dateDash: '〜',
+    hours: '営業・利用時間',
     address: '住所',
     copyAddress: '住所をコピー',
     phone: '電話番号',

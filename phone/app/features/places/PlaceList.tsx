@@ -8,7 +8,7 @@ import {Keyboard, StyleSheet, View, type FlatList} from 'react-native';
 import {LocationBanner} from '../../parts/LocationBanner';
 import {MapBanner, type MapTrouble} from '../../parts/map/MapMessage';
 import {useRefresh} from '../../parts/Refresh';
-import {useLanguage} from '../../state/hooks';
+import {useLanguage, useTown} from '../../state/hooks';
 import {space} from '../../styles/tokens';
 import {LongList} from '../../ui/LongList';
 import {columnStyle} from '../../ui/Screen';
@@ -34,6 +34,7 @@ export const PlaceList = memo(function List({
 }: Props) {
   const {navigate} = useNavigation();
   const language = useLanguage();
+  const {timeZone} = useTown();
   const {refreshing, onRefresh} = useRefresh();
   const {origin, stale, sortFromHere, touch} = useSortOrigin(wish);
   const bySoonest = wish.category === 'event' && wish.soonestFirst;
@@ -44,9 +45,9 @@ export const PlaceList = memo(function List({
         const sorted = origin
           ? sortByDistance(rank, origin)
           : sortByName(rank, language);
-        return bySoonest ? sortBySoonest(sorted, Date.now()) : sorted;
+        return bySoonest ? sortBySoonest(sorted, Date.now(), timeZone) : sorted;
       }),
-    [places, origin, language, bySoonest],
+    [places, origin, language, bySoonest, timeZone],
   );
 
   const list = useRef<FlatList<Spot>>(null);
@@ -80,7 +81,7 @@ export const PlaceList = memo(function List({
       ListHeaderComponent={
         <View style={[columnStyle, styles.header]}>
           {mapTrouble && <MapBanner trouble={mapTrouble} />}
-          <LocationBanner />
+          {spots.length > 0 && <LocationBanner />}
           <ResultLine
             count={spots.length}
             ofEvents={wish.category === 'event'}
