@@ -10,6 +10,8 @@ export const common = bilingual({
     loading: 'Loading',
     refresh: 'Refresh',
     retry: 'Try again',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
     toHome: 'Go to Home',
     gone: 'This information is no longer available',
     crashed: 'This screen could not be shown',
@@ -19,8 +21,8 @@ export const common = bilingual({
     neverSynced: 'The guide has not been downloaded yet',
     neverSyncedHint:
       'Connect to the internet once. After that it works offline.',
-    notFetchedHint:
-      'Or it is newer than this device’s copy. Connect to the internet to check.',
+    notFetched: 'This information is not on this device',
+    notFetchedHint: 'It may be new. Connect to the internet to check.',
     storageFull:
       'Changes cannot be saved. Free some space on this device; saving is retried by itself.',
     storageLocked:
@@ -45,24 +47,27 @@ export const common = bilingual({
     appName: 'まちガイド',
     back: '戻る',
     cancel: 'キャンセル',
-    clear: '消去',
+    clear: 'クリア',
     close: '閉じる',
     loading: '読み込み中',
     refresh: '更新',
     retry: '再試行',
+    zoomIn: '拡大',
+    zoomOut: '縮小',
     toHome: 'ホームへ',
     gone: 'この情報は公開を終了しました',
     crashed: 'この画面を表示できませんでした',
     crashedHint: 'ほかの画面はそのままお使いいただけます。',
     lastUpdated: '最終更新 {{time}}',
-    offlineSince: 'オフラインです。最終更新 {{time}}',
+    offlineSince: 'オフライン（最終更新 {{time}}）',
     neverSynced: 'ガイドをまだダウンロードしていません',
     neverSyncedHint:
       '一度インターネットに接続すると、その後はオフラインでも使えます。',
+    notFetched: 'この情報は端末にありません',
     notFetchedHint:
-      '新しい情報がまだ端末に届いていない場合もあります。インターネットに接続してご確認ください。',
+      '新しい情報かもしれません。インターネットに接続してご確認ください。',
     storageFull:
-      '変更を保存できません。端末の空き容量を増やしてください。保存は自動でやり直します。',
+      '変更を保存できません。端末の空き容量を増やしてください。空きができると自動で保存します。',
     storageLocked:
       '保存データの一部を開けなかったため、そのまま残しています。アプリを更新するか再起動してください。',
     categories: {

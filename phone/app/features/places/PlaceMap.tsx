@@ -19,8 +19,8 @@ import {MapNotes} from './MapNotes';
 import {SharedPointSheet} from './SharedPointSheet';
 import type {Wish} from './usePlaces';
 
-/** Clear of the search field and the chips, and of the notes and the locate button. */
-const PADDING = {top: 180, bottom: 100, left: 44, right: 44};
+/** Clear of the search field and the chips, and of the notes and the buttons. */
+const PADDING = {top: 180, bottom: 100, left: 44, right: 84};
 
 const idOf = (item: MapItem) =>
   'spot' in item ? item.spot.id : `cluster ${item.id}`;

@@ -1,17 +1,13 @@
-import {useRef, useState, type ComponentRef, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Modal,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, space} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {IconButton} from '../../ui/IconButton';
 import {Picture} from '../../ui/Picture';
+import {PicturePages} from './PicturePages';
+import type {PageTurner} from './types';
 
 type Props = {
   urls: string[];
@@ -23,11 +19,8 @@ type Props = {
 export function PictureViewer({urls, first, standIn, onClose}: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const {width} = useWindowDimensions();
-  const pages = useRef<ComponentRef<typeof ScrollView>>(null);
+  const pages = useRef<PageTurner>(null);
   const [page, setPage] = useState(first);
-  const turnTo = (index: number, animated = true) =>
-    pages.current?.scrollTo({x: index * width, animated});
   const labelOf = (index: number) =>
     t('spot.picture', {number: index + 1, total: urls.length});
 
@@ -39,7 +32,7 @@ export function PictureViewer({urls, first, standIn, onClose}: Props) {
         label={t(by < 0 ? 'spot.previous' : 'spot.next')}
         color={atEnd ? colors.hint : colors.white}
         disabled={atEnd}
-        onPress={() => turnTo(page + by)}
+        onPress={() => pages.current?.setIndex(page + by)}
       />
     );
   };
@@ -62,32 +55,22 @@ export function PictureViewer({urls, first, standIn, onClose}: Props) {
           onPress={onClose}
           style={styles.close}
         />
-        <ScrollView
+        <PicturePages
           ref={pages}
-          horizontal
-          pagingEnabled
-          tabIndex={0}
-          showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={50}
-          onContentSizeChange={() => turnTo(page, false)}
-          onScroll={({nativeEvent}) =>
-            setPage(Math.round(nativeEvent.contentOffset.x / width))
-          }>
-          {urls.map((url, index) => (
-            <View key={index} style={[styles.page, {width}]}>
-              {Math.abs(index - page) <= 1 && (
-                <Picture
-                  url={url}
-                  size="full"
-                  fit="contain"
-                  label={labelOf(index)}
-                  standIn={standIn}
-                  style={styles.picture}
-                />
-              )}
-            </View>
-          ))}
-        </ScrollView>
+          urls={urls}
+          page={page}
+          onPage={setPage}
+          renderPicture={(url, index) => (
+            <Picture
+              url={url}
+              size="full"
+              fit="contain"
+              label={labelOf(index)}
+              standIn={standIn}
+              style={styles.picture}
+            />
+          )}
+        />
         {urls.length > 1 && (
           <View style={styles.steps}>
             {step(-1)}
@@ -105,7 +88,6 @@ export function PictureViewer({urls, first, standIn, onClose}: Props) {
 const styles = StyleSheet.create({
   room: {flex: 1, backgroundColor: colors.title},
   close: {alignSelf: 'flex-end', margin: space.s},
-  page: {height: '100%'},
   picture: {flex: 1, backgroundColor: colors.title},
   steps: {
     flexDirection: 'row',

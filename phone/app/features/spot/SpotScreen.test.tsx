@@ -164,3 +164,17 @@ test('a place that a sync removes says so', async () => {
     await screen.findByText('This information is no longer available'),
   ).toBeOnTheScreen();
 });
+
+test('the full-screen view opens on the tapped picture, and turns by its buttons', async () => {
+  // Reanimated remarks on every dependency list in the gallery.
+  const quiet = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  await openShrine({
+    imageUrls: ['/media/a.jpg', '/media/b.jpg', '/media/c.jpg'],
+  });
+  await press('Picture 2 of 3');
+  expect(screen.getByText('2 / 3')).toBeOnTheScreen();
+  await press('Next picture');
+  expect(await screen.findByText('3 / 3')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Next picture'})).toBeDisabled();
+  quiet.mockRestore();
+});

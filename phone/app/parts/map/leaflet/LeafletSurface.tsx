@@ -7,8 +7,11 @@ import type {SurfaceProps} from '../types';
 import {BaseMapLayer} from './BaseMapLayer';
 import {LeafletLine} from './LeafletLine';
 import {LeafletPin} from './LeafletPin';
+import {ZoomButtons} from './ZoomButtons';
 
 const ZOOM_ANIMATION_MS = 300;
+/** On a lower map they would hide the pins. */
+const ZOOM_BUTTONS_MIN_HEIGHT = 400;
 
 function createMap(element: HTMLElement, still: boolean) {
   const map = L.map(element, {
@@ -103,6 +106,9 @@ export function LeafletSurface({
       {map && (
         <>
           <BaseMapLayer map={map} />
+          {!still && size.height >= ZOOM_BUTTONS_MIN_HEIGHT && (
+            <ZoomButtons map={map} />
+          )}
           {lines.map(({id, points, look}) => (
             <LeafletLine key={id} map={map} points={points} look={look} />
           ))}
