@@ -134,6 +134,10 @@ test('a search is typed through a Japanese keyboard and carries over to the map'
   }
   await keyboard.send('Input.insertText', {text: '鰻'});
   await expect(page.getByRole('searchbox')).toHaveValue('鰻');
+  await expect(page.getByRole('searchbox').locator('..')).toHaveCSS(
+    'outline-width',
+    '2px',
+  );
 
   await button(page, 'Map').click();
   await expect(
@@ -154,6 +158,10 @@ test('with no base map, the map has named pins and a scale, and a cluster comes 
   await openApp(page, town, 'map');
   await expect(shownText(page, '<b>Far</b>')).toBeVisible();
   await expect(shownText(page, /^\d+ km$/)).toBeVisible();
+
+  const scale = await shownText(page, /^\d+ km$/).innerText();
+  await button(page, 'Zoom out').click();
+  await expect(shownText(page, /^\d+ km$/)).not.toHaveText(scale);
 
   await button(page, '3 places').click();
   await expect(button(page, 'Gate')).toBeVisible();
@@ -248,10 +256,13 @@ for (const large of [false, true]) {
     await expectAccessible(page);
 
     await button(page, /^Picture 1 of/).click();
-    await expect(
-      page.getByRole('dialog').getByRole('img').first(),
-    ).toBeVisible();
+    const picture = page.getByRole('dialog').locator('img').first();
+    await expect(picture).toBeVisible();
     await expectAccessible(page);
+
+    const {width} = page.viewportSize();
+    await page.getByRole('dialog').getByLabel('Zoom in').first().click();
+    expect((await picture.boundingBox()).width).toBe(width * 2.5);
   });
 }
 

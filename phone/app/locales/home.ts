@@ -28,7 +28,7 @@ export const home = bilingual({
     search: 'まちを検索',
     unread: '通知ボックス、未読{{unread}}件',
     sample: 'サンプルのまちです。場所はすべて架空です',
-    empty: '公開されている情報はまだありません',
+    empty: '公開中の情報はまだありません',
     emptyHint: 'スポットやコース、お知らせが追加されると、ここに表示されます。',
     latestNotice: '最新のお知らせ',
     highlights: 'おすすめ',

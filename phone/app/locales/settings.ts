@@ -63,7 +63,7 @@ export const settings = bilingual({
       resident: 'このまち（住民）',
     },
     area: '地区',
-    topics: '受け取るトピック',
+    topics: '受け取る通知',
     allowNotifications: '通知を許可する',
     notificationsOff:
       '通知はオフです。アプリを開いたときに通知ボックスへ届きます。',
@@ -79,7 +79,7 @@ export const settings = bilingual({
     deleteConfirm: '削除する',
     deleted: 'データを削除しました',
     deletedOffline:
-      'この端末から削除しました。サーバーの分は、次に接続したときに削除します。',
+      'この端末から削除しました。サーバー上のデータは、次に接続したときに削除します。',
     notDeleted:
       '削除をまだ保存できていません。アプリを開いたままお待ちください。',
   },

@@ -54,6 +54,20 @@ test('a link that opens an app already started in the background is followed', a
   expect(await screen.findByText(gone)).toBeOnTheScreen();
 });
 
+test('with no connection, an item that is not in the copy is not called gone', async () => {
+  const {backend, store} = await renderApp();
+  backend.trouble = 'unreachable';
+  await act(() =>
+    store.dispatch(linkRequested({linkType: 'spot', linkId: 'new'})),
+  );
+  await screen.findByText('This information is not on this device');
+  expect(screen.queryByText(gone)).toBeNull();
+
+  backend.trouble = null;
+  await fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
+  expect(await screen.findByText(gone)).toBeOnTheScreen();
+});
+
 test('only web addresses leave the app', async () => {
   const {store} = await renderApp();
   for (const linkId of ['intent://other.app', 'https://town.example/news']) {

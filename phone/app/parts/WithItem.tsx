@@ -46,7 +46,7 @@ function MissingItem() {
         ) : (
           <EmptyState
             icon="cloud-offline-outline"
-            title={t('common.gone')}
+            title={t('common.notFetched')}
             hint={t('common.notFetchedHint')}
             action={{
               label: t('common.retry'),

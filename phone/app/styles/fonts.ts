@@ -8,3 +8,5 @@ export const fonts: Record<'regular' | 'bold', TextStyle> = {
 
 /** The system scales a phone's text by itself. */
 export const ownTextScale: number = 1;
+
+export const centeredText: TextStyle = {textAlign: 'center'};

@@ -10,3 +10,10 @@ export const fonts: Record<'regular' | 'bold', TextStyle> = {
 /** react-native-web sets sizes in pixels, which ignore the browser's font size setting. */
 export const ownTextScale =
   parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
+
+/** Even lines, broken between phrases, so that Japanese leaves no lone character on the last. */
+export const centeredText = {
+  textAlign: 'center',
+  textWrap: 'balance',
+  wordBreak: 'auto-phrase',
+};

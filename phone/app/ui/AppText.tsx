@@ -1,5 +1,5 @@
 import {Text, type TextProps} from 'react-native';
-import {fonts} from '../styles/fonts';
+import {centeredText, fonts} from '../styles/fonts';
 import {colors, type ColorName} from '../styles/tokens';
 import {textVariants, type TextVariant} from '../styles/typography';
 
@@ -9,8 +9,6 @@ type Props = TextProps & {
   bold?: boolean;
   center?: boolean;
 };
-
-const centered = {textAlign: 'center'} as const;
 
 export function AppText({
   variant = 'body',
@@ -23,12 +21,14 @@ export function AppText({
   const look = textVariants[variant];
   return (
     <Text
+      textBreakStrategy={center ? 'balanced' : undefined}
+      lineBreakStrategyIOS="standard"
       {...rest}
       style={[
         look.style,
         {color: colors[color ?? look.color]},
         bold && fonts.bold,
-        center && centered,
+        center && centeredText,
         style,
       ]}
     />

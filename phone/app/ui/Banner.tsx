@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   words: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 200,
+    flexBasis: 190,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

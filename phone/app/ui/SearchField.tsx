@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {colors, radii, shadows, space, TOUCH_TARGET} from '../styles/tokens';
@@ -23,8 +24,14 @@ export function SearchField({
   floating,
 }: Props) {
   const {t} = useTranslation();
+  const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.field, floating && styles.floating]}>
+    <View
+      style={[
+        styles.field,
+        floating && styles.floating,
+        focused && styles.focused,
+      ]}>
       <Icon name="search-outline" size={20} color={colors.hint} />
       <TextInput
         role="searchbox"
@@ -33,6 +40,8 @@ export function SearchField({
         placeholderTextColor={colors.hint}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         autoFocus={autoFocus}
         autoCapitalize="none"
         enterKeyHint="search"
@@ -61,12 +70,17 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   floating: {...shadows.floating, backgroundColor: colors.white},
+  focused: {
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineColor: colors.accentText,
+  },
   input: {
     ...inputText,
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
-    // The caret shows the focus. A browser's own ring ignores the width unless it is solid.
+    // The ring is round the whole field. A browser's own ring ignores the width unless it is solid.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -9,6 +9,24 @@ body {
   color: #222222;
   font: 14px sans-serif;
 }
+/* Shown from the first paint, while the script and the file load. */
+body:not(:has(#controls, [role='alert']))::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  width: 28px;
+  height: 28px;
+  margin: auto;
+  border: 3px solid #ff7f50;
+  border-top-color: transparent;
+  border-radius: 50%;
+  animation: turn 1s linear infinite;
+}
+@keyframes turn {
+  to {
+    transform: rotate(1turn);
+  }
+}
 #pages {
   position: absolute;
   inset: 0;

@@ -4,13 +4,13 @@ import type {Spot} from '@town-guide/core/schemas/spot';
 import {textIn} from '@town-guide/core/text/language';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {SpotPicture} from '../../parts/spot/SpotPicture';
 import {selectItems, selectToday} from '../../state/content/selectors';
 import {useAppSelector, useLanguage} from '../../state/hooks';
 import type {RootState} from '../../state/slices';
 import {radii, space} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {SectionTitle} from '../../ui/Card';
-import {Picture} from '../../ui/Picture';
 import {Touchable} from '../../ui/Touchable';
 
 const SHOWN = 6;
@@ -50,12 +50,7 @@ export function Highlights() {
             key={spot.id}
             onPress={() => navigate('Spot', {id: spot.id})}
             style={styles.card}>
-            <Picture
-              url={spot.imageUrls[0]}
-              size="list"
-              style={styles.picture}
-              standIn={null}
-            />
+            <SpotPicture spot={spot} style={styles.picture} />
             <AppText variant="detail" color="title" bold numberOfLines={1}>
               {textIn(language, spot, 'name')}
             </AppText>

@@ -24,6 +24,16 @@ test('a first launch with no network offers a retry, and claims nothing about th
   expect(await screen.findByText('Old Shrine')).toBeOnTheScreen();
 });
 
+test('a broken picture in the strip gives way to its category’s stand-in', async () => {
+  const spots = [aSpot({imageUrls: ['https://pictures.example/gone.jpg']})];
+  await renderApp('', {content: {spots}});
+  const card = screen.getByRole('button', {name: 'Old Shrine'});
+  const [picture] = card.queryAll(({type}) => type === 'ExpoImage');
+  await fireEvent(picture!, 'error');
+  const icons = card.queryAll(({type}) => type === 'Ionicons');
+  expect(icons.map(({props}) => props.name)).toEqual(['library']);
+});
+
 test('the banner holds the newest notice, in the device’s language', async () => {
   const notices = [
     aNotice({id: 'old', title: '古いお知らせ', date: '2001-01-01'}),
