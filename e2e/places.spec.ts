@@ -168,6 +168,9 @@ test('with no base map, the map has named pins and a scale, and a cluster comes 
   await button(page, '2 places').press('Enter');
   await card(page, 'Shrine Bell').click();
   await expect(page.getByRole('heading', {name: 'Shrine Bell'})).toBeVisible();
+  await expect(page).toHaveTitle('Shrine Bell');
+  await button(page, 'Back').click();
+  await expect(page).toHaveTitle('Map');
 });
 
 test('an imported base map is drawn, with its credit', async ({

@@ -9,7 +9,7 @@ export const map = bilingual({
     locating: 'Looking for your position',
   },
   ja: {
-    offline: 'オフラインのため地図を表示できません',
+    offline: '地図の表示には通信が必要です',
     noKey: 'このアプリでは地図を表示できません',
     you: '現在地',
     locate: '現在地を表示',

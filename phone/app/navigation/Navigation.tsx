@@ -12,6 +12,7 @@ import {linkOpened} from '../state/app';
 import {isPublished} from '../state/content/sync';
 import {useAppDispatch, useAppSelector} from '../state/hooks';
 import {colors} from '../styles/tokens';
+import {OnlineContext} from '../ui/Picture';
 import {ScreenBarContext} from '../ui/Screen';
 import {linking} from './linking';
 import {openLink} from './openLink';
@@ -31,6 +32,7 @@ export function Navigation({launchUrl}: {launchUrl?: string}) {
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [ready, setReady] = useState(false);
   const pendingLink = useAppSelector(state => state.app.pendingLink);
+  const online = useAppSelector(state => state.app.online);
 
   useEffect(() => {
     if (ready && pendingLink) {
@@ -48,20 +50,23 @@ export function Navigation({launchUrl}: {launchUrl?: string}) {
         launchUrl ? {...linking, getInitialURL: () => launchUrl} : linking
       }
       theme={theme}
+      documentTitle={{enabled: false}}
       onReady={() => setReady(true)}>
       <ScreenBarContext value={walkBar}>
-        <Stack.Navigator
-          screenLayout={guardedLayout}
-          screenOptions={{headerShown: false}}>
-          <Stack.Screen name="Tabs" component={Tabs} />
-          {Object.entries(stackScreens).map(([name, {component}]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component as ComponentType}
-            />
-          ))}
-        </Stack.Navigator>
+        <OnlineContext value={online}>
+          <Stack.Navigator
+            screenLayout={guardedLayout}
+            screenOptions={{headerShown: false}}>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {Object.entries(stackScreens).map(([name, {component}]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component as ComponentType}
+              />
+            ))}
+          </Stack.Navigator>
+        </OnlineContext>
       </ScreenBarContext>
       <StampCelebration />
     </NavigationContainer>

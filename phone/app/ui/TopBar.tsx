@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, space} from '../styles/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {useWindowTitle} from './useWindowTitle';
 
 export type TopBarProps = {
   title: string;
@@ -16,6 +17,7 @@ export function TopBar({title, leading, actions}: TopBarProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isTab = navigation.getState()?.type === 'tab';
+  useWindowTitle(title);
   return (
     <View role="banner" style={[styles.bar, isTab && styles.inset]}>
       {!isTab && (

@@ -1,5 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {FakeBackend} from '../../testing/FakeBackend';
+import {setNetwork} from '../../testing/fakeNetwork';
 import {renderApp} from '../../testing/renderApp';
 import {aNotice, aSpot} from '../../testing/sampleItems';
 
@@ -24,7 +25,7 @@ test('a first launch with no network offers a retry, and claims nothing about th
   expect(await screen.findByText('Old Shrine')).toBeOnTheScreen();
 });
 
-test('a broken picture in the strip gives way to its category’s stand-in', async () => {
+test('a broken picture in the strip gives way to its category’s stand-in, and is tried again on reconnect', async () => {
   const spots = [aSpot({imageUrls: ['https://pictures.example/gone.jpg']})];
   await renderApp('', {content: {spots}});
   const card = screen.getByRole('button', {name: 'Old Shrine'});
@@ -32,6 +33,10 @@ test('a broken picture in the strip gives way to its category’s stand-in', asy
   await fireEvent(picture!, 'error');
   const icons = card.queryAll(({type}) => type === 'Ionicons');
   expect(icons.map(({props}) => props.name)).toEqual(['library']);
+
+  await act(async () => setNetwork('none'));
+  await act(async () => setNetwork('cellular'));
+  expect(card.queryAll(({type}) => type === 'ExpoImage')).toHaveLength(1);
 });
 
 test('the banner holds the newest notice, in the device’s language', async () => {
