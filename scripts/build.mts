@@ -24,7 +24,10 @@ export const expoEnvironment = {
   CI: '1',
 };
 
-/** Bundles the command with `core/` and the sample town; runtime dependencies stay outside. */
+/** Hundreds of small modules, which every command would wait for. */
+const SLOW_TO_LOAD = ['kysely', 'zod'];
+
+/** Bundles the command with `core/` and the sample town; other runtime dependencies stay outside. */
 export async function buildServer() {
   const manifest: {dependencies: Record<string, string>} = JSON.parse(
     readFileSync(path.join(root, 'package.json'), 'utf8'),
@@ -39,7 +42,9 @@ export async function buildServer() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: Object.keys(manifest.dependencies),
+    external: Object.keys(manifest.dependencies).filter(
+      name => !SLOW_TO_LOAD.includes(name),
+    ),
     write: false,
   });
   mkdirSync(distFolder, {recursive: true});

@@ -14,3 +14,17 @@ export async function* batchesOf<Item>(items: readonly Item[]) {
     yield items.slice(start, start + BATCH_SIZE);
   }
 }
+
+/** `items.map`, letting other requests through as it goes. */
+export async function mapInBatches<Item, Result>(
+  items: readonly Item[],
+  change: (item: Item, index: number) => Result,
+) {
+  const results: Result[] = [];
+  for await (const batch of batchesOf(items)) {
+    for (const item of batch) {
+      results.push(change(item, results.length));
+    }
+  }
+  return results;
+}

@@ -7,7 +7,7 @@ import {counted, readImportFile} from './importFile';
 
 export async function importBaseMapCommand(fileName: string, flags: unknown) {
   const options = parseOrRefuse(baseMapImportOptionsSchema, flags);
-  const file = readBaseMap(await readImportFile(fileName));
+  const file = await readBaseMap(await readImportFile(fileName));
   const {features, sizeBytes, skipped, credit} = await withTownData(data =>
     storeBaseMap(data, file, options.credit),
   );

@@ -1,6 +1,7 @@
 import type {AccessInfo} from '@town-guide/core/schemas/accessInfo';
 import type {Items, Kind} from '@town-guide/core/schemas/content';
 import {unnamedTown, type Town} from '@town-guide/core/schemas/town';
+import {mapInBatches} from '../batches';
 import type {Queries} from '../database/database';
 
 export const readCounter = (queries: Queries) =>
@@ -23,7 +24,7 @@ export async function listItemBodies(queries: Queries, kind: Kind) {
 /** Drafts included. */
 export async function listItems<K extends Kind>(queries: Queries, kind: K) {
   const bodies = await listItemBodies(queries, kind);
-  return bodies.map((body): Items[K] => JSON.parse(body));
+  return mapInBatches(bodies, (body): Items[K] => JSON.parse(body));
 }
 
 /** Those of the ids that exist, by id. */
@@ -60,7 +61,7 @@ export async function listImported<K extends Kind, Source>(
     .$narrowType<{source: string}>()
     .orderBy('id')
     .execute();
-  return rows.map(({id, body, source}) => ({
+  return mapInBatches(rows, ({id, body, source}) => ({
     id,
     item: body === null ? null : JSON.parse(body),
     source: JSON.parse(source),

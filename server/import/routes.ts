@@ -80,6 +80,6 @@ export const adminImportRoutes: Routes = (app, data) => {
     const {credit} = parseOrRefuse(baseMapImportOptionsSchema, fields);
     const {readBaseMap} = await import('./baseMap/readBaseMap');
     const {storeBaseMap} = await import('./baseMap/storeBaseMap');
-    return storeBaseMap(data, readBaseMap(bytes), credit);
+    return storeBaseMap(data, await readBaseMap(bytes), credit);
   });
 };

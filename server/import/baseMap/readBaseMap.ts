@@ -6,6 +6,7 @@ import {
 } from '@town-guide/core/schemas/baseMap';
 import type {MultiLineString, MultiPolygon, Position} from 'geojson';
 import simplify from 'simplify-js';
+import {mapInBatches} from '../../batches';
 import {decodeText} from '../decodeText';
 import {unreadableFile} from '../problems';
 import {isRecord, parseJson, recordsIn} from '../table/jsonTable';
@@ -94,13 +95,13 @@ function drawn(record: Tags, tags: Tags, number: number): BaseMap['features'] {
 }
 
 /** Keeps the streets, water, parks and railways of a GeoJSON export, simplified and in drawing order. */
-export function readBaseMap(bytes: Buffer) {
+export async function readBaseMap(bytes: Buffer) {
   if (bytes.length > limits.importBytes) {
     throw refusals.tooLarge();
   }
   const document = parseJson(decodeText(bytes));
   let fromOsm = false;
-  const byRecord = recordsIn(document).map((record, index) => {
+  const byRecord = await mapInBatches(recordsIn(document), (record, index) => {
     const tags = tagsOf(isRecord(record) ? record : {});
     fromOsm ||= hasOsmTags(tags);
     return isRecord(record) ? drawn(record, tags, index + 1) : [];

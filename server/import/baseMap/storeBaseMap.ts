@@ -8,7 +8,7 @@ import type {readBaseMap} from './readBaseMap';
 /** Replaces the town's base map. A credit that is given wins over the file's own. */
 export async function storeBaseMap(
   {db, mediaFolder}: TownData,
-  {baseMap, skipped, ...file}: ReturnType<typeof readBaseMap>,
+  {baseMap, skipped, ...file}: Awaited<ReturnType<typeof readBaseMap>>,
   givenCredit: string,
 ): Promise<BaseMapImportReport> {
   const credit = givenCredit || file.credit;

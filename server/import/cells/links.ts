@@ -24,6 +24,9 @@ export function readLinks(
   cell: string,
   kind: 'page' | 'picture',
 ): Reading<string[]> {
+  if (!cell) {
+    return {value: []};
+  }
   const parts = cell
     .split(NEXT_LINK)
     .map(part => part.replace(/^.{0,30}?[\s:：(（](?=https?:\/\/)/i, '').trim())

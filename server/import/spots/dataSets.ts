@@ -1,4 +1,5 @@
 import type {Spot, SpotInput} from '@town-guide/core/schemas/spot';
+import {mapInBatches} from '../../batches';
 import {foldHeading} from '../table/table';
 import {matchRows, traitsOf, type Traits} from './matchRows';
 
@@ -24,16 +25,16 @@ export type FileIdentity = {
 const ENOUGH_ROWS = 3;
 const NEARLY_ALL = 0.8;
 
-function compare(
+async function compare(
   file: FileIdentity,
   rows: Traits[],
   name: string,
   earlier: EarlierRow[],
 ) {
-  const traits = earlier.map(({source}) =>
+  const traits = await mapInBatches(earlier, ({source}) =>
     traitsOf(source.sourceId, source.spot),
   );
-  const {pairs, sure} = matchRows(rows, traits);
+  const {pairs, sure} = await matchRows(rows, traits);
   const namesakes = [...pairs].filter(
     ([row, old]) => rows[row]?.name === traits[old]?.name,
   );
@@ -62,7 +63,7 @@ function compare(
  * The data set that a file brings up to date, or a new one. Files are renamed
  * with each release and unrelated ones share names, so the rows decide.
  */
-export function findDataSet(
+export async function findDataSet(
   file: FileIdentity,
   rows: Traits[],
   imported: EarlierRow[],
@@ -73,8 +74,11 @@ export function findDataSet(
     members.push(row);
     dataSets.set(row.source.dataSet, members);
   }
-  const [known] = [...dataSets]
-    .map(([name, earlier]) => compare(file, rows, name, earlier))
+  const compared = [];
+  for (const [name, earlier] of dataSets) {
+    compared.push(await compare(file, rows, name, earlier));
+  }
+  const [known] = compared
     .filter(({recognised}) => recognised)
     .sort(
       (a, b) =>

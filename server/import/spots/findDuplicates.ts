@@ -1,5 +1,6 @@
 import {hasPosition, metersBetween} from '@town-guide/core/geo/distance';
 import type {SpotInput} from '@town-guide/core/schemas/spot';
+import {mapInBatches} from '../../batches';
 import {quote, type Doubt} from '../problems';
 import {foldHeading} from '../table/table';
 import type {FileSpot} from './readSpots';
@@ -38,7 +39,7 @@ function wording(name: string, twin: {row: number} | {id: string}) {
 }
 
 /** Rows with the name, place and date of an earlier row, or of one of the town's other spots. */
-export function findDuplicates(
+export async function findDuplicates(
   rows: FileSpot[],
   others: (SpotInput & {id: string})[],
 ) {
@@ -50,11 +51,12 @@ export function findDuplicates(
     namesakes.set(key, [...seen.slice(1 - MOST_NAMESAKES), entry]);
     return seen.find(({spot}) => samePlace(spot, entry.spot));
   }
-  others.forEach(spot => twinOf({spot, id: spot.id}));
-  return rows.flatMap((entry): Doubt[] => {
+  await mapInBatches(others, spot => twinOf({spot, id: spot.id}));
+  const doubts = await mapInBatches(rows, (entry): Doubt[] => {
     const twin = twinOf(entry);
     return twin
       ? [{row: entry.row, field: 'name', cause: wording(entry.spot.name, twin)}]
       : [];
   });
+  return doubts.flat();
 }

@@ -115,6 +115,11 @@ async function save(
   }
 }
 
+const readTownSpots = async (queries: Queries) => ({
+  all: await listItems(queries, 'spots'),
+  imported: await listImported<'spots', SpotSource>(queries, 'spots'),
+});
+
 /** All or nothing. */
 export async function importSpots(
   db: Database,
@@ -133,15 +138,14 @@ export async function importSpots(
   if (spots.length === 0) {
     throw refusals.noNames();
   }
-  const plan = async (queries: Queries) =>
-    planImport(identity, spots, {
-      all: await listItems(queries, 'spots'),
-      imported: await listImported<'spots', SpotSource>(queries, 'spots'),
-    });
   const outcome = options.dryRun
-    ? await db.snapshot(plan)
+    ? await planImport(identity, spots, await db.snapshot(readTownSpots))
     : await editContent(db, async edit => {
-        const made = await plan(edit.queries);
+        const made = await planImport(
+          identity,
+          spots,
+          await readTownSpots(edit.queries),
+        );
         await save(edit, made.planned, onProgress);
         return made;
       });

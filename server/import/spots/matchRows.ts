@@ -1,4 +1,5 @@
 import type {SpotInput} from '@town-guide/core/schemas/spot';
+import {mapInBatches} from '../../batches';
 import {foldHeading} from '../table/table';
 
 /** What a place can be known by. A trait that the file does not give is empty. */
@@ -43,10 +44,14 @@ const tests: Test[] = [
   {same: ['start'], given: ['point', 'phone', 'body'], weak: true},
 ];
 
-function group(places: Traits[], open: Set<number>, {same, given = []}: Test) {
+async function group(
+  places: Traits[],
+  open: Set<number>,
+  {same, given = []}: Test,
+) {
   const traits = [...same, ...given];
   const groups = new Map<string, number[]>();
-  for (const index of open) {
+  await mapInBatches([...open], index => {
     const place = places[index];
     if (place && given.every(trait => place[trait])) {
       const key = traits.map(trait => place[trait]).join('\0');
@@ -54,22 +59,22 @@ function group(places: Traits[], open: Set<number>, {same, given = []}: Test) {
       members.push(index);
       groups.set(key, members);
     }
-  }
+  });
   return groups;
 }
 
 /** Pairs rows with earlier rows, each at most once. `pairs` maps a row's index to the earlier one's. */
-export function matchRows(rows: Traits[], earlier: Traits[]) {
+export async function matchRows(rows: Traits[], earlier: Traits[]) {
   const pairs = new Map<number, number>();
   const openRows = new Set(rows.keys());
   const openEarlier = new Set(earlier.keys());
   let sure = 0;
   for (const test of tests) {
-    const candidates = group(earlier, openEarlier, test);
+    const candidates = await group(earlier, openEarlier, test);
     if (candidates.size === 0) {
       continue;
     }
-    for (const [key, members] of group(rows, openRows, test)) {
+    for (const [key, members] of await group(rows, openRows, test)) {
       const olds = candidates.get(key) ?? [];
       if (test.weak && (members.length > 1 || olds.length > 1)) {
         continue;

@@ -5,6 +5,7 @@ import {
   type SpotInput,
 } from '@town-guide/core/schemas/spot';
 import {isDeepStrictEqual} from 'node:util';
+import {mapInBatches} from '../../batches';
 import {digest} from '../../digest';
 import {quote, type Doubt} from '../problems';
 import {
@@ -79,7 +80,10 @@ function update(
       'ファイルと編集者の両方が変更したため、編集者の値を残しました',
     );
   }
-  if (traitsOf('', before).name !== traitsOf('', incoming).name) {
+  if (
+    before.name !== incoming.name &&
+    traitsOf('', before).name !== traitsOf('', incoming).name
+  ) {
     report(
       'name',
       `Taken as the new name of ${quote(before.name)}`,
@@ -117,31 +121,36 @@ const noLongerListed = ({name, id}: Spot): Doubt => ({
 });
 
 /** What each row would do to the town. Nothing is stored. */
-export function planImport(
+export async function planImport(
   file: FileIdentity,
   rows: FileSpot[],
   town: TownSpots,
 ) {
-  const traits = rows.map(({sourceId, spot}) => traitsOf(sourceId, spot));
-  const {name, earlier, pairs, sameName} = findDataSet(
+  const traits = await mapInBatches(rows, ({sourceId, spot}) =>
+    traitsOf(sourceId, spot),
+  );
+  const {name, earlier, pairs, sameName} = await findDataSet(
     file,
     traits,
     town.imported,
   );
   const doubts = sameName ? [] : [recognisedAs(name)];
   const newId = idMaker(town);
-  const planned = rows.map(({row, sourceId, spot}, index): PlannedSpot => {
-    const source = {dataSet: name, columns: file.columns, sourceId, spot};
-    const old = earlier[pairs.get(index) ?? -1];
-    return old
-      ? update(row, source, old, doubts)
-      : {
-          spot: {...spot, id: newId(spot)},
-          source,
-          change: 'created',
-          sourceChanged: true,
-        };
-  });
+  const planned = await mapInBatches(
+    rows,
+    ({row, sourceId, spot}, index): PlannedSpot => {
+      const source = {dataSet: name, columns: file.columns, sourceId, spot};
+      const old = earlier[pairs.get(index) ?? -1];
+      return old
+        ? update(row, source, old, doubts)
+        : {
+            spot: {...spot, id: newId(spot)},
+            source,
+            change: 'created',
+            sourceChanged: true,
+          };
+    },
+  );
 
   const listed = new Set(planned.map(({spot}) => spot.id));
   const gone = earlier.flatMap(({item}) =>
@@ -150,6 +159,6 @@ export function planImport(
   const others = town.all.filter(({id}) => !listed.has(id));
   return {
     planned,
-    doubts: [...doubts, ...gone, ...findDuplicates(rows, others)],
+    doubts: [...doubts, ...gone, ...(await findDuplicates(rows, others))],
   };
 }

@@ -208,6 +208,14 @@ test.each([
   },
 );
 
+test('a missing coordinate is not 0', async () => {
+  const features = [onePoint(rows[0].with(4, null))];
+  expect(await preview(JSON.stringify({features}))).toMatchObject({
+    spots: [{lat: null, lng: null}],
+    problems: [{row: 1, field: 'lat'}],
+  });
+});
+
 test('a row that is left out is named', async () => {
   const {spots, problems} = await preview(
     csv([
@@ -286,6 +294,12 @@ test.each([
     'damaged workbook',
   ],
   ['control characters', 'name\n\x1b[32m朝市', 400, 'control characters'],
+  [
+    'JSON after a comment',
+    '// places\n[{"name": "甲"}]',
+    400,
+    'not valid JSON',
+  ],
   ['cut-off JSON', '{"features": [{', 400, 'not valid JSON'],
   ['an open quote', '名称,説明\n甲,よい\n乙,"閉じない\n丙,よい', 400, 'Row 3'],
   ['an ambiguous date', 'イベント名,開始日\n朝市,3/4/2030', 400, 'YYYY-MM-DD'],

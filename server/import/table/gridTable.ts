@@ -1,4 +1,5 @@
 import {limits} from '@town-guide/core/limits';
+import {mapInBatches} from '../../batches';
 import type {Doubt} from '../problems';
 import {refusals} from './refusals';
 import {cleanCell, type Row, type Table} from './table';
@@ -45,23 +46,27 @@ const overlong = (row: number): Doubt => ({
 });
 
 /** Drops the titles above the header, and empty rows. */
-export function gridTable(grid: string[][], isHeading: IsHeading): Table {
+export async function gridTable(
+  grid: string[][],
+  isHeading: IsHeading,
+): Promise<Table> {
   const {index} = findHeader(grid, isHeading);
   const headings = grid[index] ?? [];
   const rows: Row[] = [];
   const doubts: Doubt[] = [];
   let width = headings.length;
-  for (let at = index + 1; at < grid.length; at++) {
-    const cells = (grid[at] ?? []).map(cell => cell && cleanCell(cell));
+  await mapInBatches(grid.slice(index + 1), (written, below) => {
+    const number = index + below + 2;
+    const cells = written.map(cell => cell && cleanCell(cell));
     const length = cells.findLastIndex(Boolean) + 1;
     if (length > headings.length) {
-      doubts.push(overlong(at + 1));
+      doubts.push(overlong(number));
     }
-    if (length > 0 && rows.push({number: at + 1, cells}) > limits.importRows) {
+    if (length > 0 && rows.push({number, cells}) > limits.importRows) {
       throw refusals.tooManyRows();
     }
     width = Math.max(width, length);
-  }
+  });
   if (width > MOST_COLUMNS) {
     throw refusals.tooManyColumns(MOST_COLUMNS);
   }

@@ -1,4 +1,5 @@
 import {limits} from '@town-guide/core/limits';
+import {mapInBatches} from '../../batches';
 import type {Doubt} from '../problems';
 import {MOST_COLUMNS} from './gridTable';
 import {refusals} from './refusals';
@@ -48,7 +49,7 @@ function middleOf({coordinates}: JsonRecord) {
   }
   const middle = (axis: number) => {
     const values = positions
-      .map(position => Number(position[axis]))
+      .map(position => Number.parseFloat(String(position[axis])))
       .sort((a, b) => a - b);
     return ((values[0] ?? NaN) + (values.at(-1) ?? NaN)) / 2;
   };
@@ -74,14 +75,14 @@ const flatten = (record: JsonRecord) =>
       : [[key, value] as const],
   );
 
-export function jsonTable(text: string): Table {
+export async function jsonTable(text: string): Promise<Table> {
   const records = recordsIn(parseJson(text));
   if (records.length > limits.importRows) {
     throw refusals.tooManyRows();
   }
   const columns = new Map<string, number>();
   const doubts: Doubt[] = [];
-  const rows = records.map((item, index) => {
+  const rows = await mapInBatches(records, (item, index) => {
     const number = index + 1;
     let record = isRecord(item) ? item : {};
     if ('geometry' in record || 'properties' in record) {

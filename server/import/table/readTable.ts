@@ -5,7 +5,6 @@ import type {IsHeading} from './gridTable';
 import {jsonTable} from './jsonTable';
 import {refusals} from './refusals';
 import type {Table} from './table';
-import {xlsxTable} from './xlsxTable';
 
 const ZIP = '504b0304';
 const OLD_OFFICE = 'd0cf11e0';
@@ -16,9 +15,14 @@ const NOT_A_TABLE = /^\s*(%PDF|<[?!a-z])|\0/i;
 /** What is left of text that did not decode, which would otherwise be imported garbled. */
 const UNREADABLE_CHARACTER = /[\u0080-\u009F]|\0/;
 
-function tableIn(bytes: Buffer, isHeading: IsHeading) {
+/** Also after a comment or a code fence, so that the refusal names JSON. */
+const JSON_START = /^\s*(?:(?:```|\/[/*]).*\n\s*)?(?:\{|\[\s*[{[\]])/;
+
+async function tableIn(bytes: Buffer, isHeading: IsHeading) {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === ZIP) {
+    // Its libraries take as long to load as a town's CSV takes to import.
+    const {xlsxTable} = await import('./xlsxTable');
     return xlsxTable(bytes, isHeading);
   }
   if (signature === OLD_OFFICE) {
@@ -31,9 +35,7 @@ function tableIn(bytes: Buffer, isHeading: IsHeading) {
   if (UNREADABLE_CHARACTER.test(text)) {
     throw refusals.garbled();
   }
-  return /^\s*(\{|\[\s*[{[\]])/.test(text)
-    ? jsonTable(text)
-    : csvTable(text, isHeading);
+  return JSON_START.test(text) ? jsonTable(text) : csvTable(text, isHeading);
 }
 
 /** CSV, XLSX, GeoJSON or a JSON list, told apart by content. `isHeading` helps find the header row. */

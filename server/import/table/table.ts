@@ -30,13 +30,18 @@ const INVISIBLE = /(?![\n\t])\p{Cc}|[\u200B\uFEFF]/gu;
 /** As macOS writes が and é. Normalising whole cells would also respell kanji such as 神. */
 const DECOMPOSED = /.[\u0300-\u036F\u3099\u309A]+/g;
 
+const NEEDS_CLEANING =
+  /[^\n\t -~\u00A1-\u02FF\u2010-\u3098\u309B-\uFEFE\uFF00-\uFFFF]/;
+
 export const cleanCell = (text: string) =>
-  text
-    .replace(/\r\n?/g, '\n')
-    .replace(INVISIBLE, '')
-    .replace(DECOMPOSED, letter => letter.normalize())
-    .replaceAll('\u00A0', ' ')
-    .trim();
+  !NEEDS_CLEANING.test(text)
+    ? text.trim()
+    : text
+        .replace(/\r\n?/g, '\n')
+        .replace(INVISIBLE, '')
+        .replace(DECOMPOSED, letter => letter.normalize())
+        .replaceAll('\u00A0', ' ')
+        .trim();
 
 export const firstValue = ({rows}: Table, column: number) =>
   rows.find(({cells}) => cells[column])?.cells[column] ?? '';

@@ -93,7 +93,7 @@ export async function xlsxTable(bytes: Buffer, isHeading: IsHeading) {
         isExample(a.name) - isExample(b.name) ||
         b.known - a.known,
     );
-  const table = gridTable(best?.grid ?? [], isHeading);
+  const table = await gridTable(best?.grid ?? [], isHeading);
   table.doubts.push(...others.map(({name}) => sheetLeftOut(name)));
   return table;
 }
