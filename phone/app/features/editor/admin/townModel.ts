@@ -9,7 +9,7 @@ const labelDrafts = (labels: Town['areas']) =>
 const labelInputs = (drafts: ReturnType<typeof labelDrafts>) =>
   drafts.map(({name, en}) => ({name, en: englishInput(en)}));
 
-const toDraft = (_: Town | null, town: Town) => ({
+const draftOf = (town: Town) => ({
   name: town.name,
   timeZone: town.timeZone,
   ...positionDraft(town.center),
@@ -20,12 +20,12 @@ const toDraft = (_: Town | null, town: Town) => ({
   dataCredit: town.dataCredit,
   en: englishDraft(town),
 });
-export type TownDraft = ReturnType<typeof toDraft>;
+export type TownDraft = ReturnType<typeof draftOf>;
 
 export const townModel: FormModel<Town, TownDraft> = {
   schema: townSettingsSchema,
   renamed: {'center.lat': 'lat', 'center.lng': 'lng'},
-  toDraft,
+  toDraft: (stored, town) => draftOf(stored ?? town),
   toInput: ({lat, lng, ...draft}, reading) => ({
     ...draft,
     timeZone: draft.timeZone.trim(),
