@@ -1,6 +1,8 @@
 import {enlargeText, expectAccessible} from './support/access';
-import {press, signIn} from './support/editing';
+import {press, quickBrowser, signIn} from './support/editing';
 import {expect, openApp, test} from './support/test';
+
+test.use(quickBrowser);
 
 const screens = [
   '',

@@ -11,10 +11,13 @@ import {
   pick,
   picture,
   press,
+  quickBrowser,
   sheet,
   textFile,
 } from './support/editing';
 import {expect, openApp, shownText, test} from './support/test';
+
+test.use(quickBrowser);
 
 const centre = {lat: 34.7, lng: 138.5};
 

@@ -8,11 +8,14 @@ import {
   openEditor,
   pick,
   press,
+  quickBrowser,
   signIn,
   sheet,
 } from './support/editing';
 import {expect, openApp, shownText, test} from './support/test';
 import {admin} from './support/TestTown';
+
+test.use(quickBrowser);
 
 const clerk = {email: 'clerk@town.example', password: 'another long password'};
 

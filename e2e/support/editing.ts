@@ -3,6 +3,12 @@ import sharp from 'sharp';
 import {expect, openApp} from './test';
 import {admin, type TestTown} from './TestTown';
 
+/** Editors work online, so their tests need not wait for the app to be stored for offline use, or for sheets to slide. */
+export const quickBrowser = {
+  serviceWorkers: 'block',
+  contextOptions: {reducedMotion: 'reduce'},
+} as const;
+
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true});
 export const field = (page: Page, label: string) =>
@@ -31,11 +37,14 @@ export async function signIn(page: Page, {email, password} = admin) {
   await expect(field(page, 'Password')).toHaveCount(0);
 }
 
-/** Opens one of the editor's screens as the admin, who signs in on the way. */
+/** Opens one of the editor's screens as the admin, already signed in. */
 export async function openEditor(page: Page, town: TestTown, screen = '') {
-  await town.signIn();
+  const {token} = await town.call('POST', '/sessions', admin);
+  await page.addInitScript(session => {
+    // Only once, so that a sign-out outlives a reload.
+    sessionStorage.signedIn ??= sessionStorage['editor-session'] = session;
+  }, token);
   await openApp(page, town, `editor/${screen}`);
-  await signIn(page);
 }
 
 /** The next POST to `path` reaches the server, but its answer never comes back. */
