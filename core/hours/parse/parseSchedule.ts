@@ -69,7 +69,10 @@ export function parseSchedule(text: HoursText): Schedule | null {
     return null;
   }
   const {byDay, namesDays, closing, listedDays, workingDays} = parts;
-  const closingStated = statesAnything(closing);
+  // 年末年始は利用不可 is one exception, not the list of closing days.
+  const onlyAnException =
+    closing.days.length === 0 && text.hours.includes('用不可');
+  const closingStated = statesAnything(closing) && !onlyAnException;
   const alwaysOpen = WEEK.every(day => isAllDay(byDay[day]));
   if (!closingStated && !namesDays && !alwaysOpen && !listedDays.length) {
     return null;

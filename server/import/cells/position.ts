@@ -50,3 +50,9 @@ export function readPositionCell(cell: string): Reading<Point | null> {
   const pair = splitPosition(cell);
   return pair ? readPosition(...pair) : unreadable(cell);
 }
+
+/** Japan's datum before 2002 lies about 450 m off. This linear fit is good to a few metres on the main islands. */
+export const fromTokyoDatum = ({lat, lng}: Point): Point => ({
+  lat: lat - 0.00010695 * lat + 0.000017464 * lng + 0.0046017,
+  lng: lng - 0.000046038 * lat - 0.000083043 * lng + 0.01004,
+});

@@ -41,6 +41,11 @@ export class RowReader {
     );
   }
 
+  /** The cells under one of the headings that follow the description. */
+  detail(label: 'Note' | 'Status') {
+    return this.at(this.layout.details.find(({en}) => en === label)?.columns);
+  }
+
   /** For a field where "なし" is an answer. */
   written(field: ImportField) {
     return this.row.cells[this.layout.fields[field]?.[0] ?? -1] ?? '';

@@ -34,10 +34,10 @@ export const headingsOf: Record<ImportField, string[]> = {
     '方書 建物名等_方書 建物名 住所2 所在地2 katagaki building buildingName address2',
   ),
   lat: names(
-    '緯度 北緯 緯度_世界測地系 緯度_10進 latitude lat location.lat geo.lat Y座標 y',
+    '緯度_世界測地系 緯度 北緯 緯度_10進 latitude lat location.lat geo.lat Y座標 y',
   ),
   lng: names(
-    '経度 東経 経度_世界測地系 経度_10進 longitude lng lon long location.lng location.lon geo.long X座標 x',
+    '経度_世界測地系 経度 東経 経度_10進 longitude lng lon long location.lng location.lon geo.long X座標 x',
   ),
   position:
     names(`${GEOMETRY} 緯度経度 座標 位置情報 位置 latlng latlon latlong latitudeLongitude coordinates coords
@@ -92,8 +92,20 @@ export const addressPartHeadings = names(
   '所在地_都道府県 所在地_市区町村 所在地_町字 所在地_番地以下',
 );
 
+/** Older files name the city on every row, so these are an address only beside 番地. */
+export const olderAddressPartHeadings = names(
+  '都道府県名 都道府県 市区町村名 市区町村 町名 町字 番地',
+);
+
+/** The minutes and seconds, where a column holds only the degrees. */
+export const finerHeadings = {
+  lat: names('緯度_分 緯度_秒'),
+  lng: names('経度_分 経度_秒'),
+};
+
 /** Columns that visitors want but a spot has no field for. They follow the description, a line each. */
 export const details = [
+  {ja: '状態', en: 'Status', headings: names('状態 営業状況 開催状況')},
   {
     ja: '場所',
     en: 'Venue',

@@ -11,23 +11,35 @@ import {
   details,
   eventDateHeadings,
   eventNameHeadings,
+  finerHeadings,
   headingsOf,
+  olderAddressPartHeadings,
 } from './columnNames';
 import {qualifierOf, spellingsOf} from './headings';
 
 /** Fields that draw on every column that fits, not just the best. */
-const SEVERAL: ImportField[] = ['category', 'image', 'hours'];
+const SEVERAL: ImportField[] = [
+  'category',
+  'image',
+  'hours',
+  'address',
+  'phone',
+  'webUrl',
+];
 /** Such as 登録施設名 and 助産所名. */
 const NAME_OF_A_KIND = /(施設|店舗|[所店園館院校])の?名称?$/;
 /** Such as 土曜開始時刻, 営業期間 and 休館情報, but not 所要時間. */
 const ABOUT_HOURS =
   /(?<!所要)時間(?!外)|時刻|曜|(営業|開[館園設放催場])(期間|状況)|定休|休[業館園診止]|hours|season|(start|end|open|clos).*time/;
+/** 日本測地系2000 and 2011 are the world's datum. */
+const TOKYO_DATUM = /(?:日本|旧)測地系(?!20)/;
 const PICTURE = /^https?:\/\/.+\.(jpe?g|png|webp|gif)(\?.*)?$/i;
 
 /** Where each field is found, by column number. */
 export type Layout = {
   fields: Partial<Record<ImportField, number[]>>;
   addressParts: number[];
+  tokyoDatum: boolean;
   details: {ja: string; en: string; columns: number[]}[];
   /** Which rows the headings make events. */
   events: 'all' | 'dated' | null;
@@ -113,17 +125,28 @@ export function mapColumns(table: Table, chosen: ColumnMapping): Layout {
         ...headed(headingsOf[field]),
         ...(field === 'name' ? namingAKind() : []),
       ];
-      const best = found.find(column => firstValue(table, column)) ?? found[0];
-      const every = SEVERAL.includes(field);
-      fields[field] = take(found.filter(column => every || column === best));
+      const filled = found.filter(column => firstValue(table, column));
+      const ranked = [...filled, ...found];
+      fields[field] = take(
+        SEVERAL.includes(field) ? ranked : ranked.slice(0, 1),
+      );
     }
   }
+  fields.lat?.push(...take(headed(finerHeadings.lat)));
+  fields.lng?.push(...take(headed(finerHeadings.lng)));
   if (chosen.image !== null) {
     fields.image?.push(...take(holding(cell => PICTURE.test(cell))));
   }
   return {
     fields,
-    addressParts: take(headed(addressPartHeadings)),
+    addressParts: take(
+      headed(
+        headed(['番地']).length
+          ? olderAddressPartHeadings
+          : addressPartHeadings,
+      ),
+    ),
+    tokyoDatum: TOKYO_DATUM.test(spellings[fields.lat?.[0] ?? -1]?.[0] ?? ''),
     details: details.map(({headings, ...label}) => ({
       ...label,
       columns: take(headed(headings)),

@@ -1,7 +1,11 @@
 import {canonicalBeaconId} from '@town-guide/core/beacons/beaconId';
 import {readPhoneCell, type PhoneDoubt} from '@town-guide/core/text/phone';
 import {readLinks} from '../cells/links';
-import {readPosition, readPositionCell} from '../cells/position';
+import {
+  fromTokyoDatum,
+  readPosition,
+  readPositionCell,
+} from '../cells/position';
 import type {Wording} from '../../refusal';
 import {quote} from '../problems';
 import type {RowReader} from './RowReader';
@@ -24,7 +28,12 @@ const phoneDoubts: Record<PhoneDoubt, (cell: string) => Wording> = {
 };
 
 export function readPhone(cells: RowReader) {
-  const cell = cells.text('phone');
+  const [first = '', ...others] = cells.all('phone');
+  // A lesser column, such as 連絡先, may hold a name.
+  const cell =
+    others.length > 0
+      ? ([first, ...others].find(text => readPhoneCell(text).phone) ?? first)
+      : first;
   const {phone, doubt} = readPhoneCell(cell);
   if (doubt) {
     cells.report('phone', phoneDoubts[doubt](quote(cell)));
@@ -32,15 +41,21 @@ export function readPhone(cells: RowReader) {
   return phone;
 }
 
+function degreesIn(cells: RowReader, field: 'lat' | 'lng') {
+  const [degrees = '', minutes, seconds = '0'] = cells.all(field);
+  return minutes ? `${degrees}°${minutes}'${seconds}` : degrees;
+}
+
 export function readPoint(cells: RowReader) {
-  const apart = readPosition(cells.text('lat'), cells.text('lng'));
+  const apart = readPosition(degreesIn(cells, 'lat'), degreesIn(cells, 'lng'));
   const together = cells.text('position');
-  const {lat = null, lng = null} =
-    cells.accept(
-      'lat',
-      apart.value || !together ? apart : readPositionCell(together),
-    ) ?? {};
-  return {lat, lng};
+  const point = cells.accept(
+    'lat',
+    apart.value || !together ? apart : readPositionCell(together),
+  );
+  return apart.value && cells.layout.tokyoDatum
+    ? fromTokyoDatum(apart.value)
+    : (point ?? {lat: null, lng: null});
 }
 
 export function readWebUrl(cells: RowReader) {

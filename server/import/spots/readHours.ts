@@ -60,12 +60,11 @@ const SHUT_AT_TIMES =
 
 /** Whatever bears on the hours from outside them: 冬季休業 in a remark, or a column for Saturdays. */
 function isOverruled(cells: RowReader) {
-  const {details, otherHours, qualifiers, fields} = cells.layout;
-  const notes = cells.at(details.find(({en}) => en === 'Note')?.columns);
+  const {otherHours, qualifiers, fields} = cells.layout;
   return (
     cells.at(otherHours).length > 0 ||
     fields.closedDays?.some(column => qualifiers[column]) ||
-    notes.some(note => ABOUT_HOURS.test(note)) ||
+    cells.detail('Note').some(note => ABOUT_HOURS.test(note)) ||
     SHUT_AT_TIMES.test(
       cells.text('name') + cells.text('summary') + cells.text('body'),
     )

@@ -72,6 +72,20 @@ function whyNotAPlace(cells: RowReader): Wording | null {
     : null;
 }
 
+/** A place that has shut, or an event that is off, comes in with that said under its description. */
+function reportIfOff(cells: RowReader) {
+  const status = cells
+    .detail('Status')
+    .find(cell => /休|閉|廃|中止|延期/.test(cell));
+  if (status) {
+    cells.report('body', {
+      en: `Its status is ${quote(status)}. Unpublish it if visitors should not see it`,
+      ja: `状態が ${quote(status)} です。表示しない場合は非公開にしてください`,
+    });
+  }
+  return status !== undefined;
+}
+
 function medianPoint(points: Point[]): Point {
   const middle = (values: number[]) =>
     values.sort((a, b) => a - b)[Math.ceil(values.length / 2) - 1] ?? 0;
@@ -120,6 +134,7 @@ export async function readSpots(
   function readSpot(cells: RowReader): SpotInput {
     const category = readCategory(cells);
     const isEvent = category === 'event';
+    const isOff = reportIfOff(cells);
     const range = timeRangeOf(cells);
     const {dateText, ...dates} = isEvent ? readDates(cells) : NO_DATES;
     return {
@@ -128,7 +143,7 @@ export async function readSpots(
       ...readPoint(cells),
       phone: readPhone(cells),
       hours: hoursText(cells, range, dateText),
-      schedule: isEvent ? null : readSchedule(cells, range),
+      schedule: isEvent || isOff ? null : readSchedule(cells, range),
       imageUrls: readImageUrls(cells),
       webUrl: readWebUrl(cells),
       ...dates,

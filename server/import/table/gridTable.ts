@@ -7,6 +7,8 @@ import {cleanCell, type Row, type Table} from './table';
 export const HEADER_WITHIN_ROWS = 50;
 export const MOST_COLUMNS = 1000;
 
+const DITTO = ['〃', '同上'];
+
 export type IsHeading = (cell: string) => boolean;
 
 const filled = (cells: string[]) => cells.filter(cell => cell.trim()).length;
@@ -57,7 +59,10 @@ export async function gridTable(
   let width = headings.length;
   await mapInBatches(grid.slice(index + 1), (written, below) => {
     const number = index + below + 2;
-    const cells = written.map(cell => cell && cleanCell(cell));
+    const cells = written.map((cell, column) => {
+      const text = cell && cleanCell(cell);
+      return DITTO.includes(text) ? (rows.at(-1)?.cells[column] ?? '') : text;
+    });
     const length = cells.findLastIndex(Boolean) + 1;
     if (length > headings.length) {
       doubts.push(overlong(number));
