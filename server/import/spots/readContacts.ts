@@ -14,7 +14,7 @@ const MOST_PICTURES = 20;
 
 const phoneDoubts: Record<PhoneDoubt, (cell: string) => Wording> = {
   notANumber: cell => ({
-    en: `${cell} is not a whole phone number; imported without one`,
+    en: `${cell} is not a whole phone number with its area code; imported without one`,
     ja: `${cell} は市外局番からの電話番号ではないため、電話なしで取り込みました`,
   }),
   severalNumbers: cell => ({
