@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ContentScreen, RefreshableColumn} from '../../parts/ContentScreen';
+import {MapBanner, useMapTrouble} from '../../parts/map/MapMessage';
 import {TownMap} from '../../parts/map/TownMap';
 import type {MapPin} from '../../parts/map/types';
 import {selectAccessInfo} from '../../state/content/selectors';
@@ -41,19 +42,24 @@ export function AccessScreen() {
 
 function CentreMap({center}: {center: Point}) {
   const {t} = useTranslation();
+  const trouble = useMapTrouble();
   const pins = useMemo(
     (): MapPin[] => [{id: 'centre', at: center, look: {kind: 'point'}}],
     [center],
   );
   return (
     <Panel title={t('access.centre')}>
-      <TownMap
-        still
-        label={t('access.centre')}
-        camera={{center, zoom: 14}}
-        pins={pins}
-        style={styles.map}
-      />
+      {trouble ? (
+        <MapBanner trouble={trouble} />
+      ) : (
+        <TownMap
+          still
+          label={t('access.centre')}
+          camera={{center, zoom: 14}}
+          pins={pins}
+          style={styles.map}
+        />
+      )}
     </Panel>
   );
 }

@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     ...shadows.floating,
     position: 'absolute',
     right: space.l + 3,
-    bottom: 94,
+    bottom: 98,
     borderRadius: radii.pill,
     backgroundColor: colors.white,
   },
