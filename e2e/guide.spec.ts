@@ -35,7 +35,7 @@ test('1. Empty app', async ({page, town}) => {
   }
 });
 
-test('11. Offline cache: Website shows the offline message', async ({
+test('Website goes back a page, and returns after a spell offline', async ({
   page,
   town,
 }) => {

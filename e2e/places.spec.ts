@@ -55,7 +55,8 @@ test('4. Sharing', async ({page, town}) => {
   expect(await (await page.request.get(link)).text()).toContain('Old Shrine');
 });
 
-test('11. Offline cache: a spot', async ({page, town}) => {
+test('11. Offline cache', async ({page, town}) => {
+  await town.call('PUT', '/editor/town', {websiteUrl: `${town.url}/health`});
   await town.add('spots', {
     ...shrine,
     body: 'Moss and stone.',
@@ -73,6 +74,9 @@ test('11. Offline cache: a spot', async ({page, town}) => {
     shownText(page, 'The map is not available offline'),
   ).toBeVisible();
   expect(await pressCall(page)).toBe('tel:000-111-2222');
+
+  await openApp(page, town, 'website');
+  await expect(page.getByText('You are offline')).toBeVisible();
 });
 
 async function addEateries(town) {

@@ -170,8 +170,12 @@ export function eventDatesReader(
     let until = null;
     if (last) {
       const overnight = last.day === start?.day && closes && closes < opens;
+      // With no end date it stays listed all day; its hours text has the times.
+      const endsAtClosing = oneDay
+        ? overnight
+        : closes !== opens || last.day !== start?.day;
       until =
-        closes && (closes !== opens || last.day !== start?.day)
+        closes && endsAtClosing
           ? instant(last, closes + (overnight ? MINUTES_IN_DAY : 0))
           : instant(last, MINUTES_IN_DAY) - 1;
     }

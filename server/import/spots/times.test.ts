@@ -81,7 +81,8 @@ test('hours are for the days that their heading names', async () => {
 
 test.each([
   ['', '2030-04-13T14:59:59.999Z'],
-  ['16:00', '2030-04-13T07:00:00.000Z'],
+  ['16:00', '2030-04-13T14:59:59.999Z'],
+  ['2:00', '2030-04-13T17:00:00.000Z'],
 ])(
   'a one-day event with the end time "%s" ends at %s',
   async (time, eventEnd) => {
