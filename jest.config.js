@@ -35,6 +35,7 @@ const transformOnly = packages => [`node_modules/(?!(${packages.join('|')})/)`];
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
   projects: [
     {
       displayName: 'node',

@@ -1,9 +1,10 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '100%',
+  workers: Math.min(4, availableParallelism()),
   timeout: 120_000,
   expect: {timeout: 15_000},
   reporter: 'list',
