@@ -49,6 +49,12 @@ test('a rally that arrives while the visitor stands at its spot wakes the GPS at
   expect(plan({approach}).location).toMatchObject(high);
 });
 
+test('the GPS takes over where low-power fixes stop coming', () => {
+  const approach = from(900);
+  expect(plan({approach, now: 50_000}).location).toMatchObject(low);
+  expect(plan({approach, now: 70_000}).location).toMatchObject(high);
+});
+
 test('beacons work with no position', () => {
   const unplaced = targetsOf([{...gate, lat: null, lng: null}]);
   expect(plan({mayLocate: false})).toMatchObject({location: null, scan: true});

@@ -25,6 +25,7 @@ const needs = {
 export type SensorNeed = keyof typeof needs;
 
 const STAMP_RATE = high(1);
+const SEARCHING_RATE = high(10);
 
 export type Situation = {
   inFront: boolean;
@@ -68,9 +69,10 @@ function planForStamps({targets, approach, now, mayLocate}: Situation) {
   const isNear =
     approach.nearStampAt !== null || metersToStamp <= STAMP_RADIUS_M;
   // Fixes stop in arcades and underground, which is where beacons are hung.
+  // Low-power ones also stop in the hills, out of reach of any network.
   const isStale = now - approach.fix.time > 3 * watching.intervalMs + 30_000;
   return {
-    rate: isNear ? STAMP_RATE : watching,
+    rate: isNear ? STAMP_RATE : isStale ? SEARCHING_RATE : watching,
     scan:
       targets.hasUnplacedBeacon ||
       (hasBeacons && (isStale || approach.nearBeaconAt !== null)),

@@ -2,6 +2,7 @@ import {judgeWalks, tenSeeds} from './testing/accuracy';
 import {routeOf, shapes} from './testing/shapes';
 import {waysToWalk} from './testing/walker';
 
+const TEN_PER_AXIS = 10 * Math.SQRT2;
 const faultless = {falseAlerts: 0, earlyFinishes: 0, unfinished: 0};
 
 test.each(Object.entries(shapes))(
@@ -32,3 +33,25 @@ describe.each(['loop', 'loopOnStem', 'figureEight', 'switchbacks'] as const)(
     });
   },
 );
+
+test.each(['loop', 'figureEight'] as const)(
+  '%s joined halfway never finishes early',
+  name => {
+    const line = shapes[name];
+    const path = waysToWalk(routeOf(line)).halfway;
+    expect(
+      judgeWalks({line, path, seeds: tenSeeds, rms: TEN_PER_AXIS})
+        .earlyFinishes,
+    ).toBe(0);
+  },
+);
+
+test('switchbacks are followed with 10 m of noise on each axis', () => {
+  const verdict = judgeWalks({
+    line: shapes.switchbacks,
+    seeds: tenSeeds,
+    rms: TEN_PER_AXIS,
+  });
+  expect(verdict).toMatchObject(faultless);
+  expect(verdict.shareRight).toBeGreaterThanOrEqual(0.95);
+});

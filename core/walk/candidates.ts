@@ -1,5 +1,6 @@
+import {EVEN_CHANCE} from './gait';
 import {markAt} from './projection';
-import {modulo, type Route} from './route';
+import {clamp, modulo, type Route} from './route';
 import type {Candidate} from './state';
 
 /** Who joins a ring this close to its start means to finish there. */
@@ -7,7 +8,9 @@ const NEAR_START_SHARE = 0.15;
 /** Less than this is a walk to the start, or a false start, and cannot finish. */
 const FINISHING_SHARE = 1 / 3;
 
-type Heading = Pick<Candidate, 'mark' | 'reversed'>;
+const unweighed = {made: 0, weight: 0, lingering: EVEN_CHANCE};
+
+export type Heading = Pick<Candidate, 'mark' | 'reversed'>;
 
 export const lastMark = (route: Route) => route.marks.length - 1;
 
@@ -36,7 +39,7 @@ export function joining(route: Route, heading: Heading): Candidate {
   const isBeforeStart =
     route.isRing && heading.mark > last * (1 - NEAR_START_SHARE);
   const mark = isBeforeStart ? heading.mark - last : heading.mark;
-  return {mark, reversed: heading.reversed, joinedAt: mark, made: 0, weight: 0};
+  return {mark, reversed: heading.reversed, joinedAt: mark, ...unweighed};
 }
 
 /** On a ring, who turns round is heading back to where they joined it. */
@@ -50,7 +53,24 @@ export function turning(route: Route, from: Candidate, to: Heading): Candidate {
     mark: modulo(-from.joinedAt, last),
   });
   const mark = joinedAt + modulo(to.mark - joinedAt, last);
-  return {...to, mark, joinedAt, made: 0, weight: 0};
+  return {...to, mark, joinedAt, ...unweighed};
+}
+
+/** On a ring, a move is read as the one of less than a lap that starts here. */
+export function marksBetween(
+  route: Route,
+  from: Heading,
+  to: Heading,
+  stride: number,
+) {
+  if (!route.isRing) {
+    return to.mark - from.mark;
+  }
+  const last = lastMark(route);
+  const furthestBack = Math.round(
+    clamp(last / 2 - stride, last / 20, last / 3),
+  );
+  return modulo(to.mark - from.mark + furthestBack, last) - furthestBack;
 }
 
 export function moving(

@@ -55,11 +55,12 @@ const nameOf = ({name, en}: Pick<WalkRecord, 'name' | 'en'>) => ({
 });
 
 export function recordWalk(
-  {course, route, stops}: Guide,
+  guide: Guide,
   walk: Walk,
   stamps: number,
   now: number,
 ): WalkRecord {
+  const {course, route, stops} = guide;
   const {position} = walk.track;
   return {
     ...nameOf(course),
@@ -69,7 +70,7 @@ export function recordWalk(
     minutes: Math.round(activeMsAt(walk, now) / 60_000),
     meters: Math.round(walk.track.odometer.meters),
     stamps,
-    completed: hasWalkedCourse(route, walk.track),
+    completed: hasWalkedCourse(guide, walk.track),
     simulated: walk.simulated,
     line: sketchOf(course.routeLine),
     walked: sketchOf(route && position ? walkedLine(route, position) : []),

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {point} from '../schemas/fields';
+import {EVEN_CHANCE} from './gait';
 
 const reading = point.extend({accuracy: z.number(), time: z.number()});
 
@@ -19,6 +20,8 @@ const candidateSchema = z.object({
   joinedAt: z.number(),
   /** Metres really covered in this direction, which a leap along the line does not add to. */
   made: z.number(),
+  /** The chance that the walker, if here, is standing about. */
+  lingering: z.number().default(EVEN_CHANCE),
 });
 
 const followerSchema = z.object({

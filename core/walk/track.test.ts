@@ -1,8 +1,10 @@
 import type {Point} from '../geo/distance';
 import type {RouteLine} from '../schemas/course';
 import type {Guide} from './guide';
+import {hasWalkedCourse} from './finish';
 import {compassPoint, outlookOf} from './outlook';
 import {metersLeft, walkedLine} from './position';
+import {pointAt} from './route';
 import {newTrack, trackSchema, type Track} from './state';
 import {tenSeeds} from './testing/accuracy';
 import {at, lineThrough, routeOf, shapes} from './testing/shapes';
@@ -167,6 +169,50 @@ describe('finishing', () => {
       reached: [0, 1, 2, 3, 4],
       finished: true,
     });
+  });
+});
+
+describe('a walker seen only at the stops', () => {
+  function guideWithStopsAt(line: RouteLine, shares: number[]) {
+    const route = routeOf(line);
+    const places = [0, ...shares, 1].map(share =>
+      pointAt(route, route.length * share),
+    );
+    return {guide: guideFor(line, places.slice(1, -1)), places};
+  }
+
+  test.each(Object.entries(shapes))('is followed round %s', (name, line) => {
+    const {guide, places} = guideWithStopsAt(line, [0.1, 0.45, 0.67, 0.85]);
+    expect(standAt(guide, places.slice(0, -1)).finished).toBe(false);
+    const track = standAt(guide, places);
+    expect(track.reached).toEqual([0, 1, 2, 3]);
+    // A hop across switchbacks looks like noise, so there the walk is ended by hand.
+    expect(
+      /switchbacks/i.test(name)
+        ? hasWalkedCourse(guide, track)
+        : track.finished,
+    ).toBe(true);
+  });
+
+  test('is followed round a loop the other way', () => {
+    const {guide, places} = guideWithStopsAt(shapes.loop, [0.2, 0.5, 0.8]);
+    expect(standAt(guide, places.reverse())).toMatchObject({
+      reached: [2, 1, 0],
+      finished: true,
+    });
+  });
+
+  test('has completed the course at the last stop, if that is near its end', () => {
+    const endingAtLastOf = (shares: number[]) => {
+      const {guide, places} = guideWithStopsAt(shapes.straight, shares);
+      return hasWalkedCourse(guide, standAt(guide, places.slice(0, -1)));
+    };
+    expect(
+      [
+        [0.3, 0.8],
+        [0.3, 0.5],
+      ].map(endingAtLastOf),
+    ).toEqual([true, false]);
   });
 });
 

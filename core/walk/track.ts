@@ -4,6 +4,7 @@ import {watchFinish} from './finish';
 import {gateFix} from './fixGate';
 import {follow} from './follower';
 import type {Guide, Stop} from './guide';
+import type {NextStops} from './leaps';
 import {countMeters} from './odometer';
 import {alongOf, hasJoined, positionOf, whenReaching} from './position';
 import {nearestPass} from './projection';
@@ -23,6 +24,9 @@ const unreachedStopsAt = (stops: Stop[], track: Track, fix: Fix) =>
       metersBetween(point, fix) <= AT_STOP_M &&
       !track.reached.includes(index),
   );
+
+const isFirstVisit = (stops: Stop[], track: Track, {spot}: Stop) =>
+  track.reached.every(index => stops[index]?.spot.id !== spot.id);
 
 const reaching = (track: Track, stop?: Stop) =>
   stop ? [...track.reached, stop.index] : track.reached;
@@ -57,6 +61,19 @@ function isOnPassOf(route: Route, position: Position, {pass}: Stop) {
   );
 }
 
+/** A spot seen before is left out: going back to the start is no proof of having been round. */
+function nextStopsOf(stops: Stop[], track: Track): NextStops {
+  const last = track.reached.at(-1);
+  const unseen = stops.filter(
+    stop => stop.pass && isFirstVisit(stops, track, stop),
+  );
+  return {
+    onward: unseen.find(({index}) => index > (last ?? -1))?.pass?.along,
+    backward: unseen.filter(({index}) => index < (last ?? Infinity)).at(-1)
+      ?.pass?.along,
+  };
+}
+
 function trackRoute(
   route: Route,
   stops: Stop[],
@@ -65,15 +82,20 @@ function trackRoute(
 ): Track {
   const {offset} = nearestPass(route, fix);
   const isOnLine = offset <= Math.max(ON_LINE_M, fix.accuracy);
-  const follower = follow(route, track.follower, fix);
+  const follower = follow(
+    route,
+    track.follower,
+    fix,
+    nextStopsOf(stops, track),
+  );
   const [likeliest] = follower.candidates;
   const isMatched = likeliest && follower.matched === fix;
   const guess = isMatched ? positionOf(route, likeliest, fix) : null;
 
-  const isFirstVisit = ({spot}: Stop) =>
-    track.reached.every(index => stops[index]?.spot.id !== spot.id);
   const stop = unreachedStopsAt(stops, track, fix).find(near =>
-    isOnLine && guess ? isOnPassOf(route, guess, near) : isFirstVisit(near),
+    isOnLine && guess
+      ? isOnPassOf(route, guess, near)
+      : isFirstVisit(stops, track, near),
   );
   const reached = reaching(track, stop);
 

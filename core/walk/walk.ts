@@ -33,12 +33,13 @@ export const forgottenAt = (walk: Walk) => walk.countedAt + FORGOTTEN_AFTER_MS;
 
 /** Pauses a forgotten walk as of its last headway, so that the idle hours do not count. */
 export const checkForgotten = (walk: Walk, now: number): Walk =>
-  walk.status === 'walking' && now >= forgottenAt(walk)
+  walk.status === 'walking' && !walk.track.finished && now >= forgottenAt(walk)
     ? {...walk, status: 'forgotten'}
     : walk;
 
+/** The clock stops at the finish, however late the walk is then closed. */
 export const activeMsAt = (walk: Walk, now: number) =>
-  checkForgotten(walk, now).status === 'walking'
+  checkForgotten(walk, now).status === 'walking' && !walk.track.finished
     ? walk.activeMs + Math.max(0, now - walk.countedAt)
     : walk.activeMs;
 

@@ -24,7 +24,7 @@ import {dataDeleted} from '../dataDeleted';
 import {simulateBeacon} from '../stamps/simulatedVisit';
 import {sensorsChosen} from './choices';
 import {selectPosition} from './position';
-import {simulateFixes} from './readings';
+import {receiveFixes, simulateFixes} from './readings';
 
 beforeEach(() => {
   holdClock();
@@ -161,6 +161,39 @@ test("the town's midnight ends a rally although no timer fires", async () => {
   await standAt(gate, 32);
   await standAt(hall, 35);
   expect(stamped(store)).toEqual(['gate by gps']);
+});
+
+test.each([
+  [{endDate: '2030-04-30'}, ['gate by gps']],
+  [{startDate: '2030-05-01'}, []],
+])(
+  'fixes delivered after midnight belong to the day before (rally %j)',
+  async (dates, stamps) => {
+    holdClock('2030-04-30T23:59:00+09:00');
+    const {store} = await start({content: rallyContent(dates)});
+    await pocket(store);
+    const taken = Date.now();
+    jest.setSystemTime(taken + 120_000);
+    [1, 16, 31].forEach(second =>
+      store.dispatch(
+        receiveFixes([
+          {...offset(0), accuracy: 10, time: taken + second * 1000},
+        ]),
+      ),
+    );
+    expect(stamped(store)).toEqual(stamps);
+  },
+);
+
+test('a deleted stamp is not celebrated', async () => {
+  const {store} = await start();
+  radio.emit(BEACON);
+  await settle();
+  expect(store.getState().celebration).toHaveLength(1);
+  radio.emit(IBEACON);
+  store.dispatch(dataDeleted());
+  await settle();
+  expect(store.getState().celebration).toEqual([]);
 });
 
 test('a stamp is celebrated only once it is on disk, and a failed write is retried', async () => {

@@ -3,9 +3,11 @@ import type {Fix} from '@town-guide/core/geo/fix';
 import {advanceApproach} from '@town-guide/core/sensors/approach';
 import {detectByBeacon, detectByGps} from '@town-guide/core/stamps/detect';
 import {admitFixes} from '@town-guide/core/stamps/fixOrder';
+import {townDay} from '@town-guide/core/time/townTime';
 import {clockTicked} from '../app';
-import {selectTown} from '../content/selectors';
-import {selectTargets} from '../stamps/selectors';
+import {selectToday, selectTown} from '../content/selectors';
+import type {RootState} from '../slices';
+import {selectTargets, selectTargetsOn} from '../stamps/selectors';
 import {collectStamps} from '../stamps/stampsSlice';
 import type {AppThunk} from '../store';
 import {beaconHeard, fixesArrived, simulationStarted} from './sensorsSlice';
@@ -22,6 +24,15 @@ const readClock = (): AppThunk<number> => (dispatch, getState) => {
   return now;
 };
 
+/** A fix that arrives late belongs to the day on which it was taken. */
+function targetsAt(state: RootState, time: number) {
+  const isPast = time < state.app.now - (state.app.now % MINUTE);
+  return selectTargetsOn(
+    state,
+    isPast ? townDay(time, selectTown(state).timeZone) : selectToday(state),
+  );
+}
+
 /** Every fix, from the device or a simulation, goes through here. */
 export const receiveFixes =
   (batch: Fix[]): AppThunk =>
@@ -32,15 +43,20 @@ export const receiveFixes =
     if (fixes.length === 0) {
       return;
     }
-    const targets = selectTargets(getState());
-    const earlier = restarted ? [] : track.dwells;
-    const {dwells, stamps} = detectByGps(targets, earlier, fixes, now);
-    const approach = fixes.reduce(
-      (before, fix) => advanceApproach(before, fix, targets),
-      track.approach,
-    );
-    // Stamps first, so that a walk that ends on this fix counts them.
-    dispatch(collectStamps(stamps));
+    let dwells = restarted ? [] : track.dwells;
+    let {approach} = track;
+    for (const fix of fixes) {
+      const found = detectByGps(
+        targetsAt(getState(), fix.time),
+        dwells,
+        [fix],
+        now,
+      );
+      dwells = found.dwells;
+      approach = advanceApproach(approach, fix, selectTargets(getState()));
+      dispatch(collectStamps(found.stamps));
+    }
+    // After the stamps, so that a walk that ends on this fix counts them.
     dispatch(fixesArrived({fixes, track: {order, dwells, approach}}));
   };
 

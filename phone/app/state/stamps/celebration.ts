@@ -1,9 +1,11 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import type {Stamp} from '@town-guide/core/schemas/visitor';
+import {stampKey} from '@town-guide/core/stamps/targets';
 import {textIn} from '@town-guide/core/text/language';
 import {i18n} from '../../locales';
 import {cameToFront} from '../app';
 import {selectItem} from '../content/selectors';
+import {dataDeleted} from '../dataDeleted';
 import {selectLanguage} from '../language';
 import {notify} from '../sensors/notifications';
 import {fixesArrived} from '../sensors/sensorsSlice';
@@ -24,6 +26,7 @@ export const celebrationSlice = createSlice({
     ],
     celebrationShown: state => state.slice(1),
   },
+  extraReducers: builder => builder.addCase(dataDeleted, () => []),
 });
 export const {celebrationQueued, celebrationShown} = celebrationSlice.actions;
 
@@ -57,12 +60,18 @@ const announce =
 export const celebrateStamps: Effect = listen => {
   listen({
     actionCreator: stampsCollected,
-    async effect({payload: stamps}, {dispatch, take, extra}) {
+    async effect({payload: stamps}, {dispatch, getState, take, extra}) {
       while (!(await extra.save('stamps'))) {
         // Fixes go on arriving when the system has stopped the timers.
         await take(isAnyOf(fixesArrived, cameToFront), RETRY_MS);
       }
-      const oncePerSpot = new Map(stamps.map(stamp => [stamp.spotId, stamp]));
+      // They may have been deleted while the write was retried.
+      const held = new Set(getState().stamps.map(stampKey));
+      const oncePerSpot = new Map(
+        stamps
+          .filter(stamp => held.has(stampKey(stamp)))
+          .map(stamp => [stamp.spotId, stamp]),
+      );
       for (const stamp of oncePerSpot.values()) {
         await dispatch(announce(stamp));
       }

@@ -1,22 +1,26 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {rallyProgress} from '@town-guide/core/stamps/progress';
 import {findTargets} from '@town-guide/core/stamps/targets';
+import type {Day} from '@town-guide/core/time/townTime';
 import {selectItems, selectItemsById, selectToday} from '../content/selectors';
 import type {RootState} from '../slices';
 
 export const selectStamps = (state: RootState) => state.stamps;
 const selectRallies = (state: RootState) => selectItems(state, 'rallies');
 
-/** The stamps that can still be collected today. */
-export const selectTargets = createSelector(
+export const selectTargetsOn = createSelector(
   [
     selectRallies,
     (state: RootState) => selectItems(state, 'spots'),
     selectStamps,
-    selectToday,
+    (_: RootState, day: Day) => day,
   ],
   findTargets,
 );
+
+/** The stamps that can still be collected today. */
+export const selectTargets = (state: RootState) =>
+  selectTargetsOn(state, selectToday(state));
 
 export const selectStampedSpotIds = createSelector(
   [selectStamps],

@@ -168,6 +168,22 @@ test('the walk stays open at the finish until the stamp there is collected', asy
   expect(recordsOf(store)).toMatchObject([{stamps: 1}]);
 });
 
+test.each([60, 600])(
+  'a walk left open at its finish for %d minutes is completed, without them in its time',
+  async minutes => {
+    const {backend} = await begin({
+      spots: [...spots, aSpot({id: 'terminus', ...at(-30, -20)})],
+      rallies: [aRally({spotIds: ['terminus']})],
+    });
+    walkThrough([40, 0], [600, 0], [600, 400], [0, 400], [0, 0]);
+    await settle();
+    jest.setSystemTime(Date.now() + minutes * MINUTE);
+    const {store} = await startApp({backend});
+    await settle();
+    expect(recordsOf(store)).toMatchObject([{completed: true, minutes: 26}]);
+  },
+);
+
 test('a walk whose record cannot be written is kept, and no other replaces it', async () => {
   const {store} = await begin();
   walkThrough([0, 0], [150, 0]);
