@@ -36,7 +36,7 @@ export function watchFinish(
   const doubt = position && position.goal > route.length ? JOINING_DOUBT_M : 0;
   if (
     !position ||
-    metersLeft(position) > afterStaying.meters + doubt ||
+    metersLeft(position) > afterStaying.meters + doubt / 2 ||
     offset > NEAR_M
   ) {
     return {finished: false, nearFinishSince: null};
