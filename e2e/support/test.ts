@@ -38,7 +38,7 @@ export const test = base.extend<{town: TestTown}, {sampleTown: TestTown}>({
 });
 
 /** Opens a screen by its link, such as `spots/ID`, as a visitor who has used the app before. */
-export async function openApp(page: Page, town: TestTown, screen = '') {
+export async function openApp(page: Page, town: {url: string}, screen = '') {
   await page.addInitScript(() => {
     localStorage.sensorChoices ??= JSON.stringify({
       version: 1,
