@@ -6,4 +6,4 @@ import {readAnswer} from '@town-guide/core/sync/readAnswer';
 export const synced = async (
   source: {content(since?: string): Promise<unknown>},
   copy: Content | null = null,
-) => applyAnswer(copy, readAnswer(await source.content(copy?.updatedAt)));
+) => applyAnswer(copy, await readAnswer(await source.content(copy?.updatedAt)));
