@@ -37,7 +37,8 @@ export const rally = bilingual({
     toGo: '{{distance}} to go',
     stay: 'Stay here, {{seconds}} s more',
     weak: 'GPS is weak (±{{meters}} m), step outside',
-    noAccuracy: 'GPS gives no accuracy, step outside',
+    noAccuracy:
+      'This position has no accuracy, so it cannot count. It needs ±30 m or better',
     showMap: 'Missing stamps on a map',
     screenOff: 'Collect with the screen off',
     screenOffYes:
@@ -87,7 +88,7 @@ export const rally = bilingual({
     toGo: 'あと {{distance}}',
     stay: 'この場であと {{seconds}} 秒',
     weak: 'GPS が弱いです（±{{meters}} m）。屋外に出てください',
-    noAccuracy: 'GPS の精度が不明です。屋外に出てください',
+    noAccuracy: '位置の精度が不明なため押せません。±30 m 以内の精度が必要です',
     showMap: '未取得のスタンプを地図で見る',
     screenOff: '画面オフでも集める',
     screenOffYes:

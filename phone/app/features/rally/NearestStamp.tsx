@@ -1,9 +1,8 @@
-import {formatDistance} from '@town-guide/core/geo/distance';
 import {standingAt, type Standing} from '@town-guide/core/stamps/standing';
 import {textIn} from '@town-guide/core/text/language';
-import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {standingWords} from '../../parts/stampMark/standingWords';
 import {selectItem} from '../../state/content/selectors';
 import {useAppSelector, useLanguage} from '../../state/hooks';
 import {selectMayLocate} from '../../state/sensors/availability';
@@ -15,21 +14,6 @@ import {AppText} from '../../ui/AppText';
 import {Panel} from '../../ui/Card';
 import {Pill} from '../../ui/Pill';
 import {StatusRing} from './StatusRing';
-
-function wordsFor(standing: Standing, t: TFunction) {
-  switch (standing.kind) {
-    case 'searching':
-      return t('rally.searching');
-    case 'away':
-      return t('rally.toGo', {distance: formatDistance(standing.meters)});
-    case 'staying':
-      return t('rally.stay', {seconds: standing.secondsLeft});
-    case 'weak':
-      return standing.accuracy === null
-        ? t('rally.noAccuracy')
-        : t('rally.weak', {meters: standing.accuracy});
-  }
-}
 
 /** The live word on the nearest missing stamp: how far, how long, or why not. */
 export function NearestStamp() {
@@ -56,7 +40,7 @@ export function NearestStamp() {
       <StatusRing standing={standing} />
       <View style={styles.words}>
         <AppText variant={standing.kind === 'weak' ? 'label' : 'heading'}>
-          {wordsFor(standing, t)}
+          {standingWords(standing, t)}
         </AppText>
         {spot && (
           <AppText variant="detail">

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BEACON} from '@town-guide/core/stamps/testing/rallyFixtures';
-import {Linking} from 'react-native';
+import {AccessibilityInfo, Animated, Linking} from 'react-native';
 import {openSettings} from 'react-native-permissions';
 import {radio} from '../../testing/fakeBeacons';
 import {setAppState} from '../../testing/fakeForeground';
@@ -125,3 +125,21 @@ test('the battery warning comes each time collecting with the screen off is swit
   }
   expect(system.prompts).toEqual(['location', 'background', 'notifications']);
 });
+
+test.each([true, false])(
+  'a new stamp moves unless motion is reduced (%s)',
+  async reduced => {
+    jest
+      .spyOn(AccessibilityInfo, 'isReduceMotionEnabled')
+      .mockResolvedValue(reduced);
+    allow();
+    await openRally();
+    const timing = jest.spyOn(Animated, 'timing');
+    await act(async () => radio.emit(BEACON));
+    await screen.findByText('Stamp collected!');
+    await act(settle);
+    expect(timing.mock.calls.map(([, {duration}]) => duration)).toContain(
+      reduced ? 0 : 520,
+    );
+  },
+);

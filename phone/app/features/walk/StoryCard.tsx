@@ -1,4 +1,3 @@
-import {DWELL_MS} from '@town-guide/core/stamps/dwell';
 import {textIn} from '@town-guide/core/text/language';
 import type {Stop} from '@town-guide/core/walk/guide';
 import {useTranslation} from 'react-i18next';
@@ -12,10 +11,11 @@ import {AppText} from '../../ui/AppText';
 import {Icon} from '../../ui/Icon';
 import {Pill} from '../../ui/Pill';
 import {Touchable} from '../../ui/Touchable';
+import {StampStatus} from './StampStatus';
 
 /** Comes up at a stop, and covers neither the map nor the way on. */
 export function StoryCard({
-  stop: {index, spot},
+  stop: {index, spot, point},
   onPress,
 }: {
   stop: Stop;
@@ -42,12 +42,8 @@ export function StoryCard({
             {opening}
           </AppText>
         ) : null}
-        {stamp === 'missing' && (
-          <Pill
-            tone="accent"
-            icon="ribbon"
-            label={t('walk.stayForStamp', {seconds: DWELL_MS / 1000})}
-          />
+        {stamp === 'missing' && point && (
+          <StampStatus spotId={spot.id} point={point} />
         )}
         {stamp === 'collected' && (
           <Pill
