@@ -34,17 +34,16 @@ describe.each(['loop', 'loopOnStem', 'figureEight', 'switchbacks'] as const)(
   },
 );
 
-test.each(['loop', 'figureEight'] as const)(
-  '%s joined halfway never finishes early',
-  name => {
-    const line = shapes[name];
-    const path = waysToWalk(routeOf(line)).halfway;
-    expect(
-      judgeWalks({line, path, seeds: tenSeeds, rms: TEN_PER_AXIS})
-        .earlyFinishes,
-    ).toBe(0);
-  },
-);
+test.each([
+  ['loop', TEN_PER_AXIS],
+  ['figureEight', 10],
+] as const)('%s joined halfway finishes, and never early', (name, rms) => {
+  const line = shapes[name];
+  const path = waysToWalk(routeOf(line)).halfway;
+  expect(judgeWalks({line, path, seeds: tenSeeds, rms})).toMatchObject(
+    faultless,
+  );
+});
 
 test('switchbacks are followed with 10 m of noise on each axis', () => {
   const verdict = judgeWalks({

@@ -50,7 +50,7 @@ export const walk = bilingual({
     endConfirm: 'End walk',
     keepWalking: 'Keep walking',
     simulated: 'Simulated',
-    barNext: '{{distance}} to {{name}}',
+    barNext: '{{name}} · {{distance}}',
     seeSummary: 'See the summary',
     summary: 'Walk summary',
     completed: 'Course completed',
