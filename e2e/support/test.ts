@@ -40,6 +40,9 @@ export const test = base.extend<{town: TestTown}, {sampleTown: TestTown}>({
 /** Opens a screen by its link, such as `spots/ID`, as a visitor who has used the app before. */
 export async function openApp(page: Page, town: {url: string}, screen = '') {
   await page.addInitScript(() => {
+    if (window !== window.top) {
+      return;
+    }
     localStorage.sensorChoices ??= JSON.stringify({
       version: 1,
       value: {

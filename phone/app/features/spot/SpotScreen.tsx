@@ -2,7 +2,7 @@ import {hasPosition} from '@town-guide/core/geo/distance';
 import {shareableSpot} from '@town-guide/core/places/share';
 import type {Spot} from '@town-guide/core/schemas/spot';
 import {textIn} from '@town-guide/core/text/language';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '../../config/routes';
 import {settings} from '../../config/settings';
@@ -33,6 +33,8 @@ function SpotDetail({spot}: {spot: Spot}) {
   const language = useLanguage();
   const [sharing, setSharing] = useState(false);
   useSensorNeed('list');
+  // The top of the page comes first, and the rest follows without holding up a touch.
+  const showsRest = useDeferredValue(true, false);
   const placed = hasPosition(spot) ? spot : null;
   return (
     <ContentScreen
@@ -53,11 +55,15 @@ function SpotDetail({spot}: {spot: Spot}) {
       <RefreshableColumn>
         <PictureStrip spot={spot} />
         <IntroSection spot={spot} />
-        <StampSection spot={spot} />
-        <FactsSection spot={spot} />
-        {placed && <MapSection spot={placed} />}
-        <CouponsSection spotId={spot.id} />
-        <CoursesSection spotId={spot.id} />
+        {showsRest && (
+          <>
+            <StampSection spot={spot} />
+            <FactsSection spot={spot} />
+            {placed && <MapSection spot={placed} />}
+            <CouponsSection spotId={spot.id} />
+            <CoursesSection spotId={spot.id} />
+          </>
+        )}
       </RefreshableColumn>
       {sharing && (
         <ShareSheet

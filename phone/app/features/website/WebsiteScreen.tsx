@@ -6,7 +6,8 @@ import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import {absoluteUrl} from '../../config/settings';
 import {ContentScreen} from '../../parts/ContentScreen';
 import {useHandoff} from '../../parts/handoff/useHandoff';
-import {useAppSelector, useTown} from '../../state/hooks';
+import {syncContent} from '../../state/content/sync';
+import {useAppDispatch, useAppSelector, useTown} from '../../state/hooks';
 import {colors, space} from '../../styles/tokens';
 import {useTextScale} from '../../styles/typography';
 import {Button} from '../../ui/Button';
@@ -21,7 +22,16 @@ import {useHistoryRepair} from './useHistoryRepair';
 export function WebsiteScreen() {
   const {t} = useTranslation();
   const {websiteUrl} = useTown();
-  const online = useAppSelector(state => state.app.online);
+  const dispatch = useAppDispatch();
+  // A browser's frame never says that it failed to load, so there a failed sync speaks for it.
+  const online = useAppSelector(
+    ({app, sync}) => app.online && !(Platform.OS === 'web' && sync.failed),
+  );
+  async function retry() {
+    if (!(await dispatch(syncContent()))) {
+      showToast(t('website.stillOffline'), 'info');
+    }
+  }
   useHistoryRepair();
   if (websiteUrl && online) {
     return <Browser key={websiteUrl} home={absoluteUrl(websiteUrl)} />;
@@ -32,11 +42,7 @@ export function WebsiteScreen() {
         {online ? (
           <EmptyState icon="globe-outline" title={t('website.empty')} />
         ) : (
-          // The page loads by itself on reconnect, so a retry that is still offline can only say so.
-          <Trouble
-            cause="offline"
-            onRetry={() => showToast(t('website.stillOffline'), 'info')}
-          />
+          <Trouble cause="offline" onRetry={retry} />
         )}
       </ScrollColumn>
     </ContentScreen>
