@@ -49,6 +49,23 @@ module.exports = [
       'no-void': 'off',
     },
   },
+  {
+    files: ['phone/app/**'],
+    ignores: ['phone/app/ui/Overlay.tsx'],
+    rules: {
+      'react/forbid-elements': [
+        'error',
+        {
+          forbid: [
+            {
+              element: 'Modal',
+              message: 'use ui/Overlay, which follows an iPhone held sideways.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   forbid(['core/**'], {
     regex: '^(node:|react|expo|(\\.\\./)+(phone|server|demo)/)',
     message: 'core/ is plain TypeScript: no React and no I/O.',

@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -12,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, COLUMN_WIDTH, radii, space} from '../styles/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {Overlay} from './Overlay';
 import {SlideUp} from './SlideUp';
 
 type Props = {
@@ -27,12 +27,7 @@ export function Sheet({title, onClose, children, scroll = true}: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}>
+    <Overlay transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.veil}>
         <Pressable
           aria-hidden
@@ -67,7 +62,7 @@ export function Sheet({title, onClose, children, scroll = true}: Props) {
           )}
         </SlideUp>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

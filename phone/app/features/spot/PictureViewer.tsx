@@ -1,10 +1,11 @@
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, space} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {IconButton} from '../../ui/IconButton';
+import {Overlay} from '../../ui/Overlay';
 import {Picture} from '../../ui/Picture';
 import {PicturePages} from './PicturePages';
 import type {PageTurner} from './types';
@@ -38,15 +39,16 @@ export function PictureViewer({urls, first, standIn, onClose}: Props) {
   };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={labelOf(page)}
-      onRequestClose={onClose}>
+    <Overlay aria-label={labelOf(page)} onRequestClose={onClose}>
       <View
         style={[
           styles.room,
-          {paddingTop: insets.top, paddingBottom: insets.bottom},
+          {
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
         ]}>
         <IconButton
           icon="close"
@@ -81,7 +83,7 @@ export function PictureViewer({urls, first, standIn, onClose}: Props) {
           </View>
         )}
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Modal, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BatteryWarning} from '../../parts/BackgroundOffer';
 import {useAppDispatch, useAppSelector} from '../../state/hooks';
@@ -8,6 +8,7 @@ import {sensorsChosen} from '../../state/sensors/choices';
 import {colors, space} from '../../styles/tokens';
 import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
+import {Overlay} from '../../ui/Overlay';
 import {columnStyle, ScrollColumn} from '../../ui/Screen';
 import {PermissionRow} from './PermissionRow';
 import {SampleStamps} from './SampleStamps';
@@ -21,11 +22,7 @@ function Welcome() {
   );
   const finish = () => void dispatch(sensorsChosen({welcomed: true}));
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('welcome.title')}
-      onRequestClose={finish}>
+    <Overlay aria-label={t('welcome.title')} onRequestClose={finish}>
       <View style={[styles.page, {paddingTop: top, paddingBottom: bottom}]}>
         <ScrollColumn
           style={styles.scroller}
@@ -52,7 +49,7 @@ function Welcome() {
           />
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 
