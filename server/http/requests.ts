@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import {id} from '@town-guide/core/schemas/fields';
 import type {FastifyRequest} from 'fastify';
 import {z} from 'zod';
@@ -57,7 +58,11 @@ export async function openUpload(request: FastifyRequest, maxBytes: number) {
       throw error instanceof Refusal ? error : brokenUpload();
     }
   }
-  return {fileName: part.filename, fields, chunks: chunksOf(part.file)};
+  // React Native percent-encodes a file's name; a browser sends it as it is.
+  const fileName = part.filename.replace(/(%[0-9A-F]{2})+/g, run =>
+    querystring.unescape(run),
+  );
+  return {fileName, fields, chunks: chunksOf(part.file)};
 }
 
 /** The same, read whole into memory. */
