@@ -1,6 +1,5 @@
 import {z} from 'zod';
 import {point} from '../schemas/fields';
-import {EVEN_CHANCE} from './gait';
 
 const reading = point.extend({accuracy: z.number(), time: z.number()});
 
@@ -21,7 +20,7 @@ const candidateSchema = z.object({
   /** Metres really covered in this direction, which a leap along the line does not add to. */
   made: z.number(),
   /** The chance that the walker, if here, is standing about. */
-  lingering: z.number().default(EVEN_CHANCE),
+  lingering: z.number(),
 });
 
 const followerSchema = z.object({
